@@ -1,0 +1,70 @@
+const { LOCAL_ENVIRONMENT } = require('./dev/localEnvironment');
+
+// Applied here too, so that a bare `npx jest` cannot reach a real Firebase project.
+// EXPO_PUBLIC_USE_RN_FETCH leaves Node's fetch in place, through which screens reach the emulators.
+Object.assign(process.env, LOCAL_ENVIRONMENT, { EXPO_PUBLIC_USE_RN_FETCH: '1' });
+
+const modulePathIgnorePatterns = ['<rootDir>/.output/'];
+
+// Jest 29 does not resolve the `./*` pattern in chrono-node's package exports.
+const moduleNameMapper = {
+  '^chrono-node/en$': '<rootDir>/node_modules/chrono-node/dist/cjs/locales/en/index.js',
+};
+
+const UNTRANSPILED_PACKAGE_PREFIXES = [
+  '@?expo',
+  '@?firebase',
+  '@?react-native',
+  '@react-navigation',
+  '@shopify/flash-list',
+  'lucide-react-native',
+  'standard-navigation',
+  'uuid',
+];
+
+const nodeProject = {
+  displayName: 'node',
+  testEnvironment: 'node',
+  testMatch: [
+    '<rootDir>/{dev,functions,scripts}/**/*.test.js',
+    '<rootDir>/src/{sync,utils}/**/*.test.js',
+    '<rootDir>/tests/{functions,project,properties,rules}/**/*.test.js',
+  ],
+  transform: {
+    '\\.m?js$': [
+      'babel-jest',
+      { configFile: false, plugins: ['@babel/plugin-transform-modules-commonjs'] },
+    ],
+  },
+  moduleNameMapper,
+  modulePathIgnorePatterns,
+};
+
+function createPhoneProject(platform) {
+  return {
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    testMatch: [
+      '<rootDir>/src/{components,config,hooks,navigation,notifications,services,stores,ui}/**/*.test.js',
+      '<rootDir>/tests/acceptance/**/*.test.js',
+    ],
+    resolver: 'react-native-worklets/jest/resolver',
+    setupFiles: ['react-native-gesture-handler/jestSetup'],
+    setupFilesAfterEnv: ['<rootDir>/tests/support/phoneSetup.js'],
+    transform: {
+      '\\.mjs$': ['babel-jest', { caller: { name: 'metro', bundler: 'jest', platform } }],
+    },
+    transformIgnorePatterns: [
+      `/node_modules/(?!${UNTRANSPILED_PACKAGE_PREFIXES.join('|')})`,
+      '/node_modules/(react-native-reanimated/plugin|@react-native/babel-preset)/',
+    ],
+    moduleNameMapper,
+    modulePathIgnorePatterns,
+  };
+}
+
+module.exports = {
+  projects: [nodeProject, createPhoneProject('ios'), createPhoneProject('android')],
+  // The first test of a file can wait for a cold function on a busy 2-core machine.
+  testTimeout: 120_000,
+};
