@@ -1,1 +1,24 @@
-export {};
+import { markConversationRead as handleMarkConversationRead } from '../handlers/chat/markConversationRead.js';
+import { sendMessage as handleSendMessage } from '../handlers/chat/sendMessage.js';
+import { acceptInvite as handleAcceptInvite } from '../handlers/invites/acceptInvite.js';
+import { createInvite as handleCreateInvite } from '../handlers/invites/createInvite.js';
+import { cancelSearch as handleCancelSearch } from '../handlers/matching/cancelSearch.js';
+import { pollSearch as handlePollSearch } from '../handlers/matching/pollSearch.js';
+import { respondToMatch as handleRespondToMatch } from '../handlers/matching/respondToMatch.js';
+import { startSearch as handleStartSearch } from '../handlers/matching/startSearch.js';
+import { blockUser as handleBlockUser } from '../handlers/safety/blockUser.js';
+import { endMatch as handleEndMatch } from '../handlers/safety/endMatch.js';
+import { reportMatch as handleReportMatch } from '../handlers/safety/reportMatch.js';
+import { defineCallable } from '../runtime.js';
+
+export const markConversationRead = defineCallable(handleMarkConversationRead);
+export const sendMessage = defineCallable(handleSendMessage);
+export const acceptInvite = defineCallable(handleAcceptInvite);
+export const createInvite = defineCallable(handleCreateInvite);
+export const cancelSearch = defineCallable(handleCancelSearch);
+export const pollSearch = defineCallable(handlePollSearch);
+export const respondToMatch = defineCallable(handleRespondToMatch);
+export const startSearch = defineCallable(handleStartSearch);
+export const blockUser = defineCallable(handleBlockUser);
+export const endMatch = defineCallable(handleEndMatch);
+export const reportMatch = defineCallable(handleReportMatch);
