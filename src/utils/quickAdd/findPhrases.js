@@ -1,0 +1,82 @@
+import { DUE_DATE_MATCHER, REMINDER_TIME_MATCHER, REPEAT_RULE_MATCHER } from './datePhrases';
+import { ESTIMATE_MATCHER } from './estimatePhrases';
+import { isBoundToNextWord, isBoundToPreviousWord } from './phraseContext';
+
+const IMPORTANT_MATCHER = {
+  kind: 'important',
+  trailingSource: '!{1,3}',
+  inlineSource: '!{1,3}',
+  resolveValues: () => ({ important: true }),
+};
+
+// `trailingSource` applies at the end of the text and the stricter `inlineSource` anywhere.
+// `resolveValues` returns the values of a matched phrase, or null to leave it in the title.
+const MATCHERS = [
+  IMPORTANT_MATCHER,
+  REPEAT_RULE_MATCHER,
+  DUE_DATE_MATCHER,
+  REMINDER_TIME_MATCHER,
+  ESTIMATE_MATCHER,
+].map(({ kind, trailingSource, inlineSource, resolveValues }) => ({
+  kind,
+  resolveValues,
+  trailingPattern: new RegExp(`(^|\\s)(${trailingSource})[.,;!]?\\s*$`, 'i'),
+  inlinePattern: new RegExp(`(^|\\s)(${inlineSource})(?=[.,;:!]?(?:\\s|$))`, 'i'),
+}));
+
+function findNextPhrase({ text, endIndex, isInline, foundPhrases, referenceDate }) {
+  for (const { kind, trailingPattern, inlinePattern, resolveValues } of MATCHERS) {
+    if (foundPhrases.some((phrase) => phrase.kind === kind)) continue;
+    const match = (isInline ? inlinePattern : trailingPattern).exec(text.slice(0, endIndex));
+    if (!match) continue;
+
+    const [, separator, phraseText] = match;
+    const start = match.index + separator.length;
+    const end = start + phraseText.length;
+    const candidate = {
+      text: phraseText,
+      textBefore: text.slice(0, start),
+      textAfter: text.slice(end),
+      referenceDate,
+    };
+    if (isBoundToPreviousWord(candidate) || (isInline && isBoundToNextWord(candidate))) continue;
+    const values = resolveValues(candidate);
+    if (values) return { kind, text: phraseText, start, end, values };
+  }
+  return null;
+}
+
+/** Returns at most one `{kind, text, start, end, values}` of each kind, in the order of `text`. */
+export function findPhrases(text, referenceDate) {
+  const foundPhrases = [];
+  let endIndex = text.length;
+  for (const isInline of [false, true]) {
+    let phrase;
+    while ((phrase = findNextPhrase({ text, endIndex, isInline, foundPhrases, referenceDate }))) {
+      foundPhrases.push(phrase);
+      if (!isInline) endIndex = phrase.start;
+    }
+  }
+  return foundPhrases.sort((first, second) => first.start - second.start);
+}
+
+/** Returns `text` without `phrases` and without the separators that they leave behind. */
+export function removePhrases(text, phrases) {
+  return phrases.reduceRight((remainingText, { start, end }) => {
+    const textBefore = remainingText.slice(0, start).replace(/(?:[,;:]|\s[-–—])?\s*$/, '');
+    const textAfter = remainingText.slice(end);
+    return textBefore ? textBefore + textAfter : textAfter.replace(/^[\s.,;:–—-]+/, '');
+  }, text);
+}
+
+/** Returns the task fields that `phrases` set. A repeat or a time implies a first due date. */
+export function getPhraseFields(phrases, referenceDate) {
+  const values = Object.assign({}, ...phrases.map((phrase) => phrase.values));
+  return {
+    dueDate: values.dueDate ?? values.firstDate ?? (values.reminderTime ? referenceDate : null),
+    reminderTime: values.reminderTime ?? null,
+    estimateMin: values.estimateMin ?? null,
+    important: values.important ?? false,
+    repeatRule: values.repeatRule ?? null,
+  };
+}

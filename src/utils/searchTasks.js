@@ -1,0 +1,83 @@
+import { listSteps } from '@focus-buddy-do/functions/domain/tasks';
+import { truncateText } from '@focus-buddy-do/functions/domain/text';
+import { normalizeSearchText } from './normalizeSearchText';
+
+const MAX_SNIPPET_LENGTH = 80;
+const SNIPPET_LEADING_LENGTH = 20;
+
+// Task documents are immutable, so an entry is valid for as long as its key exists.
+const searchTextByTask = new WeakMap();
+
+function getSearchText(task) {
+  let searchText = searchTextByTask.get(task);
+  if (!searchText) {
+    let details = task.notes;
+    for (const step of Object.values(task.steps)) {
+      details += `\n${step.title}`;
+    }
+    searchText = { title: normalizeSearchText(task.title), details: normalizeSearchText(details) };
+    searchTextByTask.set(task, searchText);
+  }
+  return searchText;
+}
+
+function splitQuery(query) {
+  return normalizeSearchText(query).split(/\s+/).filter(Boolean);
+}
+
+/**
+ * Returns the tasks whose title, notes and steps together contain every word of `query`. Open tasks
+ * precede done ones; within each, matches on the title alone come first. Ties keep their order.
+ */
+export function searchTasks(tasks, query) {
+  const words = splitQuery(query);
+  if (words.length === 0) return [];
+
+  const open = { titleMatches: [], detailMatches: [] };
+  const done = { titleMatches: [], detailMatches: [] };
+  for (const task of tasks) {
+    const { title, details } = getSearchText(task);
+    const group = task.done ? done : open;
+    if (words.every((word) => title.includes(word))) {
+      group.titleMatches.push(task);
+    } else if (words.every((word) => details.includes(word) || title.includes(word))) {
+      group.detailMatches.push(task);
+    }
+  }
+  return open.titleMatches.concat(open.detailMatches, done.titleMatches, done.detailMatches);
+}
+
+/** Normalization changes lengths, so an index into normalized text is mapped back by character. */
+function findCharacterIndex(characters, normalizedIndex) {
+  let normalizedLength = 0;
+  return characters.findIndex((character) => {
+    normalizedLength += normalizeSearchText(character).length;
+    return normalizedLength > normalizedIndex;
+  });
+}
+
+function createSnippet(line, word) {
+  const characters = Array.from(line);
+  const matchIndex = findCharacterIndex(characters, normalizeSearchText(line).indexOf(word));
+  let text = line;
+  if (matchIndex > SNIPPET_LEADING_LENGTH) {
+    const leadingText = characters.slice(matchIndex - SNIPPET_LEADING_LENGTH, matchIndex).join('');
+    text = `…${leadingText.replace(/^\S*\s/, '')}${characters.slice(matchIndex).join('')}`;
+  }
+  const snippet = truncateText(text, MAX_SNIPPET_LENGTH);
+  return snippet === text ? snippet : `${snippet.trimEnd()}…`;
+}
+
+/**
+ * Returns a one-line excerpt of the note or step that contains the first word of `query` that the
+ * title lacks, or null if the title contains every word.
+ */
+export function getSearchSnippet(task, query) {
+  const { title } = getSearchText(task);
+  const word = splitQuery(query).find((queryWord) => !title.includes(queryWord));
+  if (!word) return null;
+
+  const lines = [...task.notes.split('\n'), ...listSteps(task.steps).map((step) => step.title)];
+  const matchingLine = lines.find((line) => normalizeSearchText(line).includes(word));
+  return matchingLine ? createSnippet(matchingLine.trim(), word) : null;
+}
