@@ -38,6 +38,8 @@ export function createTimeSessionDocument({ id, userId, taskId, matchId = null, 
     pausedAt: null,
     endedAt: null,
     accumulatedSec: 0,
+    focusDate: null,
+    beforeAutoStop: null,
     revision: 0,
   };
 }

@@ -1,0 +1,44 @@
+import { deriveCopyId } from '../../domain/ids.js';
+import { REJECTION_CODES } from '../../domain/mutations.js';
+import { MutationRejection } from './results.js';
+
+// Mirrors the read conditions of firestore.rules.
+const READER_ID_GETTERS = {
+  users: (user) => [user.id],
+  lists: (list) => list.memberIds,
+  tasks: (task) => task.memberIds,
+  timeSessions: (session) => [session.userId],
+};
+
+/**
+ * Returns the document that `id` denotes for the caller, which is their private copy once a shared
+ * list has been split. Returns undefined if it does not exist or the caller may not read it.
+ */
+export async function findTarget(batch, collection, id) {
+  const { documents, userId } = batch;
+  const document = await documents.read(collection, id);
+  if (!document || !READER_ID_GETTERS[collection](document).includes(userId)) return undefined;
+  if (!document.splitAt) return document;
+  return (await findTarget(batch, collection, deriveCopyId(id, userId))) ?? document;
+}
+
+/** Like findTarget, but rejects the mutation if there is no target. */
+export async function readTarget(batch, collection, id) {
+  const document = await findTarget(batch, collection, id);
+  if (!document) throw new MutationRejection(REJECTION_CODES.notFound);
+  return document;
+}
+
+/** Like readTarget, but also rejects the mutation if the target is a tombstone. */
+export async function readLiveTarget(batch, collection, id) {
+  const document = await readTarget(batch, collection, id);
+  if (document.deletedAt) throw new MutationRejection(REJECTION_CODES.deleted);
+  return document;
+}
+
+/** A create never overwrites: it is rejected if `id` denotes a tombstone or another's document. */
+export async function isAlreadyCreated(batch, collection, id) {
+  if (!(await batch.documents.read(collection, id))) return false;
+  await readLiveTarget(batch, collection, id);
+  return true;
+}

@@ -1,0 +1,86 @@
+import { REJECTION_CODES } from '../../domain/mutations.js';
+import { applyTaskChanges, createTaskDocument, MAX_STEP_COUNT } from '../../domain/tasks.js';
+import { resolveTaskConflicts } from './conflicts.js';
+import { MutationRejection } from './results.js';
+import { isAlreadyCreated, readLiveTarget, readTarget } from './targets.js';
+import { completeTask, reopenTask } from './taskCompletion.js';
+import { isListFull } from './taskCounts.js';
+
+function assertStepCount(task) {
+  if (Object.keys(task.steps).length > MAX_STEP_COUNT) {
+    throw new MutationRejection(REJECTION_CODES.tooManySteps);
+  }
+}
+
+async function assertListCapacity(batch, list) {
+  if (await isListFull(batch, list)) throw new MutationRejection(REJECTION_CODES.sharedListFull);
+}
+
+async function readDestinationList(batch, sourceList, listId = sourceList.id) {
+  const list = await readLiveTarget(batch, 'lists', listId);
+  if (list.id !== sourceList.id && (list.isShared || sourceList.isShared)) {
+    throw new MutationRejection(REJECTION_CODES.notAllowed);
+  }
+  return list;
+}
+
+/** Of two concurrent completions the first commit counts, and the second is not an edit. */
+function omitUnchangedDone(task, fields) {
+  const { done, ...otherFields } = fields;
+  return done === task.done ? otherFields : fields;
+}
+
+export async function createTask(batch, { targetId, fields, edit }) {
+  if (await isAlreadyCreated(batch, 'tasks', targetId)) return;
+  const list = await readLiveTarget(batch, 'lists', fields.listId);
+  const task = createTaskDocument({
+    id: targetId,
+    fields: { ...fields, listId: list.id },
+    createdBy: batch.userId,
+    memberIds: list.memberIds,
+    createdAt: edit.editedAt,
+  });
+  assertStepCount(task);
+  await assertListCapacity(batch, list);
+  batch.documents.write('tasks', task);
+}
+
+export async function updateTask(batch, { targetId, fields, edit }) {
+  const task = await readLiveTarget(batch, 'tasks', targetId);
+  const sourceList = await readLiveTarget(batch, 'lists', task.listId);
+  const changes = omitUnchangedDone(task, fields);
+  const { winningFields, fieldEdits, isSuperseded } = resolveTaskConflicts(task, changes, edit);
+  if (Object.keys(winningFields).length === 0) return { isSuperseded };
+
+  const list = await readDestinationList(batch, sourceList, winningFields.listId);
+  const changedTask = applyTaskChanges(task, {
+    fields: { ...winningFields, listId: list.id },
+    userId: batch.userId,
+    updatedAt: edit.editedAt,
+  });
+  assertStepCount(changedTask);
+
+  let completionFields = {};
+  if (winningFields.done === true) {
+    completionFields = await completeTask(batch, changedTask, list);
+  } else if (winningFields.done === false) {
+    completionFields = await reopenTask(batch, task, edit.editedAt);
+  }
+  batch.documents.write('tasks', { ...changedTask, ...completionFields, fieldEdits });
+  return { isSuperseded };
+}
+
+export async function deleteTask(batch, { targetId }) {
+  const task = await readTarget(batch, 'tasks', targetId);
+  // Tombstone retention counts from `deletedAt`, so it is the sync time rather than the edit time.
+  if (!task.deletedAt) batch.documents.write('tasks', { ...task, deletedAt: batch.nowMs });
+}
+
+export async function restoreTask(batch, { targetId }) {
+  const task = await readTarget(batch, 'tasks', targetId);
+  const list = await readLiveTarget(batch, 'lists', task.listId);
+  if (!task.deletedAt) return;
+  if (list.id !== task.listId) throw new MutationRejection(REJECTION_CODES.deleted);
+  await assertListCapacity(batch, list);
+  batch.documents.write('tasks', { ...task, deletedAt: null });
+}

@@ -1,0 +1,27 @@
+import { createUserDocument, newProfileSchema } from '../../domain/profiles.js';
+import { omitServerFields } from '../mutations/results.js';
+import { createRefusalError } from '../support/errors.js';
+import { parsePayload } from '../support/parsePayload.js';
+import { getRevisionFields } from '../support/revisions.js';
+import { readActiveUser } from '../support/users.js';
+
+/** Creates the caller's user document. A repeated call returns the stored one unchanged. */
+export async function createProfile(context, payload) {
+  const { db, clock, userId, token } = context;
+  const fields = parsePayload(newProfileSchema, payload);
+  const googleSub = token.firebase.identities?.['google.com']?.[0];
+  if (!googleSub) {
+    throw createRefusalError('googleAccountRequired', `User ${userId} has no google.com identity`);
+  }
+
+  const user = await db.runTransaction(async (transaction) => {
+    const userRef = db.doc(`users/${userId}`);
+    if ((await transaction.get(userRef)).exists) return readActiveUser(transaction, context);
+
+    const document = createUserDocument({ id: userId, googleSub, fields, createdAt: clock.now() });
+    const newUser = { ...document, ...getRevisionFields(document) };
+    transaction.create(userRef, newUser);
+    return newUser;
+  });
+  return { user: omitServerFields(user) };
+}

@@ -1,0 +1,68 @@
+import {
+  changeSessionState,
+  getSessionDeadline,
+  TIMESTAMP_FIELD_BY_STATE,
+} from '../../domain/timeSessions.js';
+import { getLocalDate } from '../../domain/timezones.js';
+import { updateDailyStats } from '../mutations/dailyStats.js';
+
+export const OPEN_SESSION_STATES = ['running', 'paused'];
+
+const MAX_TIMESTAMP_DEVIATION_MS = 30_000;
+
+/** Returns `deviceTimestamp`, which excludes request latency, if it is plausible; else `editedAt`. */
+export function selectChangeTime({ deviceTimestamp, editedAt, nowMs }) {
+  const isPlausible =
+    deviceTimestamp !== undefined &&
+    Math.abs(deviceTimestamp - editedAt) <= MAX_TIMESTAMP_DEVIATION_MS;
+  return isPlausible ? Math.min(deviceTimestamp, nowMs) : editedAt;
+}
+
+/** Like changeSessionState, but never dates a change before the previous one. */
+export function advanceSession(session, state, changedAt) {
+  const lastChangedAt = session[TIMESTAMP_FIELD_BY_STATE[session.state]];
+  return changeSessionState(session, state, Math.max(changedAt, lastChangedAt));
+}
+
+/** Stops an open session, keeping its open state for an earlier change that syncs afterwards. */
+export function autoStopSession(session, stoppedAt) {
+  if (session.state === 'stopped') return session;
+  const { state, pausedAt, accumulatedSec } = session;
+  return {
+    ...advanceSession(session, 'stopped', stoppedAt),
+    beforeAutoStop: { state, pausedAt, accumulatedSec },
+  };
+}
+
+/** Inverse of autoStopSession. */
+export function revertAutoStop(session) {
+  return { ...session, ...session.beforeAutoStop, endedAt: null, beforeAutoStop: null };
+}
+
+function getRecordedSec(session) {
+  return session?.state === 'stopped' ? session.accumulatedSec : 0;
+}
+
+/**
+ * Writes `changedSession`, stopped if its deadline has passed, and moves the user's focus totals by
+ * the change in its recorded time. That time counts on the local date of the first start.
+ */
+export async function saveSession({ documents, nowMs }, changedSession) {
+  const deadline = getSessionDeadline(changedSession);
+  const session = nowMs >= deadline ? autoStopSession(changedSession, deadline) : changedSession;
+  const previousSession = await documents.read('timeSessions', session.id);
+  const deltaSec = getRecordedSec(session) - getRecordedSec(previousSession);
+  const user = await documents.read('users', session.userId);
+  if (deltaSec === 0 || !user || user.deletedAt) {
+    documents.write('timeSessions', session);
+    return;
+  }
+
+  // Stored, so that a correction after a timezone change reaches the same date.
+  const focusDate = session.focusDate ?? getLocalDate(session.firstStartedAt, user.timezone);
+  documents.write('timeSessions', { ...session, focusDate });
+  documents.write('users', { ...user, focusSecTotal: user.focusSecTotal + deltaSec });
+  await updateDailyStats(documents, user, focusDate, ({ focusSec }) => ({
+    focusSec: focusSec + deltaSec,
+  }));
+}
