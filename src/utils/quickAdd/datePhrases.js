@@ -44,6 +44,7 @@ const LEADING_PREPOSITION_PATTERN = new RegExp(`^(?:${PREPOSITION} )?(?:the )?`,
 const ORDINAL_PATTERN = new RegExp(`^${ORDINAL}$`, 'i');
 const LEADING_TIME_PATTERN = new RegExp(`^ (?:at )?(?:${TIME_12_HOUR}|${TIME_24_HOUR})`, 'i');
 const TRAILING_SCHEDULE_PATTERN = new RegExp(`\\b(?:${DATE}|${REPEAT}),? $`, 'i');
+const RANGE_START_PATTERN = new RegExp(`\\b(?:${NAMED_DATE})(?:,| [-–/])? $`, 'i');
 const DATE_MENTION_PATTERN = new RegExp(
   `\\b(?:${FULL_WEEKDAY}s?|tomorrow|weekend|every|${ORDINAL}|${ABSOLUTE_DATE}|${OFFSET}|` +
     "\\d+[/.]\\d+)(?![\\w'’])",
@@ -69,7 +70,10 @@ function resolveUpcomingDate(dateText, referenceDate) {
   return components && getCalendarDate(components);
 }
 
-function resolveDueDate({ text, textAfter, referenceDate }) {
+function resolveDueDate({ text, textBefore, textAfter, referenceDate }) {
+  // "Gym mon, wed, fri" names several dates; "Study SAT tomorrow" does not.
+  const previousDate = RANGE_START_PATTERN.exec(textBefore)?.[0];
+  if (previousDate && !/^(?:SAT|sun) $/.test(previousDate)) return null;
   const isOrdinaryWord =
     /^(?:on )?(?:sat|sun)$/i.test(text) && !LEADING_TIME_PATTERN.test(textAfter);
   if (isOrdinaryWord || /\bSAT\b/.test(text)) return null;

@@ -4,39 +4,49 @@ function createWordSet(...wordGroups) {
   return new Set(wordGroups.join(' ').split(' '));
 }
 
-// A phrase after one of these completes it: "Move meeting to Friday", "Black Friday", "in 10 min".
+// A phrase after one of these completes it: "Move meeting to Friday", "Shop Black Friday".
 const BINDING_WORDS = createWordSet(
-  'a an the my our your this that next last first second third fourth other each every per',
-  'about after at before between by for from in of past since than through till to under until within',
-  'and or & not except is was plan',
+  'a an the my our your next last first second third fourth other each every per',
+  'about after at before between by for from of past since than through till to under until within',
+  'and or & not except is was',
   'ash black casual cyber easter freaky good palm pancake shrove super taco',
 );
 
 // A phrase inside the title must be followed by one of these. Any other word can make it a
 // modifier ("on Friday prayers"), a range ("3pm to 5pm") or another timezone ("5pm EST").
-const CLAUSE_WORDS = createWordSet('about after at before by for if in on re with');
+const CLAUSE_WORDS = createWordSet('about after at before by for if in on re with today tomorrow');
 
-const LIST_OR_RANGE_PATTERN = /^(?:and|or|to|through|until|is|&)$/;
-const TIME_RANGE_START_PATTERN = /\d ?(?:[ap]m)? [-–] $/i;
-const CAPITALIZED_COMMON_WORD_PATTERN =
-  /\b(?:Today|Tomorrow|Tonight|Days?|Night|Daily|Weekly|Monthly)\b/;
+const CONTINUATION_WORDS = createWordSet('and or & to through until is');
+
+// "Call back in 10 min" has no estimate, and "Meeting 3 - 5pm" does not start at 5pm.
+const NUMBER_PREFIX_PATTERN = /(?:\bin|\d ?(?:[ap]m)? [-–]) $/i;
+// The date in "Plan next week" is the object of the verb.
+const PLANNING_VERB_PATTERN = /^(?:plan|organi[sz]e|schedule|cancel) $/i;
+const PREPOSITION_PATTERN = /^(?:at|by|due|every|for|on|starting) /i;
+
+const CAPITALIZED_UNIT_PATTERN = / (?:Days?|Night|Minutes|Hours)\b/;
+const CAPITALIZED_ADVERB_PATTERN = /^(?:Today|Tomorrow|Tonight|Daily|Weekly|Monthly)\b/;
 
 function splitWords(text) {
   return text.split(/\s+/).filter(Boolean);
 }
 
+/** Matches "Watch 60 Minutes" and "Read USA Today". A title's first word is capitalized anyway. */
+function isProperName(text, previousWords) {
+  const followsName = previousWords.length > 1 && /^[A-Z]/.test(previousWords.at(-1));
+  return (
+    CAPITALIZED_UNIT_PATTERN.test(text) || (followsName && CAPITALIZED_ADVERB_PATTERN.test(text))
+  );
+}
+
 /** Returns whether the words before `text` make it part of the title. */
 export function isBoundToPreviousWord({ text, textBefore }) {
-  const words = splitWords(textBefore);
-  const previousWord = words[words.length - 1] ?? '';
-  // The first word of a title is capitalized anyway, so it is no evidence of a name ("USA Today").
-  const isProperName =
-    words.length > 1 && /^[A-Z]/.test(previousWord) && CAPITALIZED_COMMON_WORD_PATTERN.test(text);
-  const hasOwnPreposition = /^(?:at|by|due|every|for|on|starting) |^!/i.test(text);
+  if (text.startsWith('!') || PREPOSITION_PATTERN.test(text)) return false;
+  const previousWords = splitWords(textBefore);
   return (
-    isProperName ||
-    (/^\d/.test(text) && TIME_RANGE_START_PATTERN.test(textBefore)) ||
-    (!hasOwnPreposition && BINDING_WORDS.has(previousWord.toLowerCase()))
+    BINDING_WORDS.has(previousWords.at(-1)?.toLowerCase()) ||
+    isProperName(text, previousWords) ||
+    (/^\d/.test(text) ? NUMBER_PREFIX_PATTERN : PLANNING_VERB_PATTERN).test(textBefore)
   );
 }
 
@@ -46,7 +56,7 @@ export function isBoundToNextWord({ text, textBefore, textAfter }) {
   const [nextWord = ''] = splitWords(textAfter);
   if (textBefore === '') {
     // "Tomorrow call mum" has a date; "Tomorrow Never Dies" and "5am club" have none.
-    return /^[A-Z]/.test(nextWord) || /^\d/.test(text) || LIST_OR_RANGE_PATTERN.test(nextWord);
+    return /^[A-Z]/.test(nextWord) || /^\d/.test(text) || CONTINUATION_WORDS.has(nextWord);
   }
   return /^[a-z&–-]/i.test(nextWord) && !CLAUSE_WORDS.has(nextWord.toLowerCase());
 }
