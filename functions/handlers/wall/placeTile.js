@@ -3,6 +3,7 @@ import { number } from 'yup';
 import { uuidSchema } from '../../domain/ids.js';
 import { createObjectSchema } from '../../domain/schemas.js';
 import { addPlacedTile, getTileCount, WALL_ERROR_CODES } from '../../domain/wall.js';
+import { omitServerFields } from '../mutations/results.js';
 import { createRefusalError } from '../support/errors.js';
 import { createBalanceChange } from '../support/ledger.js';
 import { parsePayload } from '../support/parsePayload.js';
@@ -21,10 +22,6 @@ function assertTileIndex(build, tileIndex) {
     const message = `tileIndex must be in [0, ${tileCount}), received ${tileIndex}`;
     throw new HttpsError('invalid-argument', message, { errorCode: 'invalidPayload' });
   }
-}
-
-function omitServerFields({ syncedAt, fieldEdits, ...clientFields }) {
-  return clientFields;
 }
 
 /** Debits one tile of `build` from `user` and returns the updated user. */
