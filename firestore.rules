@@ -70,7 +70,9 @@ service cloud.firestore {
     }
 
     match /blocks/{blockId} {
-      allow read, delete: if isUser(resource.data.blockerId);
+      allow read: if isUser(resource.data.blockerId);
+      // Decided by the id, {blockerId}_{blockedId}, so that a repeated unblock also succeeds.
+      allow delete: if isUser(blockId.split('_')[0]);
     }
 
     match /timeSessions/{sessionId} {

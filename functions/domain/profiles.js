@@ -69,6 +69,7 @@ export function createUserDocument({ id, googleSub, fields, createdAt }) {
     focusSecTotal: 0,
     createdAt,
     deletedAt: null,
+    disabledAt: null,
     revision: 0,
     ...fields,
   };

@@ -11,6 +11,9 @@ import { formatCalendarDate, parseCalendarDate } from './calendarDates.js';
 import { deriveNextOccurrenceId } from './ids.js';
 import { createTaskDocument } from './tasks.js';
 
+// A five-digit year is not a calendar date, and would sort before every four-digit year.
+const MAX_YEAR = 9999;
+
 const INTERVALS = {
   daily: { addIntervals: addDays, countIntervals: differenceInDays },
   weekdays: { addIntervals: addDays, countIntervals: differenceInDays, isExcluded: isWeekend },
@@ -29,6 +32,7 @@ export function getNextDueDate({ repeatRule, anchorDate, afterDate }) {
   let intervalCount = countIntervals(parseCalendarDate(afterDate), anchor);
   let candidate = addIntervals(anchor, intervalCount);
   while (formatCalendarDate(candidate) <= afterDate || isExcluded?.(candidate)) {
+    if (candidate.getFullYear() > MAX_YEAR) return `${MAX_YEAR}-12-31`;
     intervalCount += 1;
     candidate = addIntervals(anchor, intervalCount);
   }

@@ -1,5 +1,9 @@
 import { string } from 'yup';
 
+// With the `u` flag this matches only unpaired surrogates. They have no UTF-8 encoding, so Firestore
+// fails the whole commit that contains one.
+const UNPAIRED_SURROGATE_PATTERN = /[\ud800-\udfff]/gu;
+
 export function countCodePoints(text) {
   return Array.from(text).length;
 }
@@ -19,7 +23,7 @@ export function createTextSchema({ label, minLength = 0, maxLength }) {
   const tooLongMessage = `${label} can have up to ${maxLength.toLocaleString('en-US')} characters`;
 
   return string()
-    .transform((text) => text?.trim())
+    .transform((text) => text?.trim().replace(UNPAIRED_SURROGATE_PATTERN, '\ufffd'))
     .test('length', (text, context) => {
       if (typeof text !== 'string') return true;
       const length = countCodePoints(text.trim());

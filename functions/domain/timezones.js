@@ -5,7 +5,9 @@ const formattersByTimezone = new Map();
 
 // Hermes supports numeric en-US parts on both platforms, but not `timeZoneName: 'longOffset'`.
 function getFormatter(timezone) {
-  if (!formattersByTimezone.has(timezone)) {
+  // Names are case-insensitive, so one key per spelling would let requests grow the cache unbounded.
+  const cacheKey = timezone.toLowerCase();
+  if (!formattersByTimezone.has(cacheKey)) {
     const formatter = new Intl.DateTimeFormat('en-US', {
       timeZone: timezone,
       hourCycle: 'h23',
@@ -15,9 +17,9 @@ function getFormatter(timezone) {
       hour: '2-digit',
       minute: '2-digit',
     });
-    formattersByTimezone.set(timezone, formatter);
+    formattersByTimezone.set(cacheKey, formatter);
   }
-  return formattersByTimezone.get(timezone);
+  return formattersByTimezone.get(cacheKey);
 }
 
 function getClockParts(timeMs, timezone) {

@@ -1,4 +1,5 @@
 import { REJECTION_CODES } from '../../domain/mutations.js';
+import { cancelSearch } from '../matching/cancelSearch.js';
 import { updateProfile } from '../profile/updateProfile.js';
 import { readActiveUser } from '../support/users.js';
 import { startTimeSession } from '../timeSessions/startTimeSession.js';
@@ -83,9 +84,10 @@ async function applyBatch(batch, mutations) {
 }
 
 /** Idempotent work outside the transaction. A replay repeats it, which completes a failed run. */
-async function runFollowUp(context, { type }, { status, document }) {
+async function runFollowUp(context, { type, fields }, { status, document }) {
   if (status === 'rejected') return;
   if (type === 'deleteList' && document?.deletedAt) await deleteListTasks(context.db, document);
+  if (fields?.discoverable === false && !document?.discoverable) await cancelSearch(context, {});
 }
 
 /** Applies a device's queued mutations in order, in one transaction. */

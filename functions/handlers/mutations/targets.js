@@ -10,16 +10,25 @@ const READER_ID_GETTERS = {
   timeSessions: (session) => [session.userId],
 };
 
+async function findReadableDocument({ documents, userId }, collection, id) {
+  const document = await documents.read(collection, id);
+  return document && READER_ID_GETTERS[collection](document).includes(userId)
+    ? document
+    : undefined;
+}
+
 /**
- * Returns the document that `id` denotes for the caller, which is their private copy once a shared
- * list has been split. Returns undefined if it does not exist or the caller may not read it.
+ * Returns the document that `id` denotes for the caller, or undefined if there is none that they
+ * may read. Once a shared list has been split, that is their private copy, even after the
+ * original's tombstone has expired.
  */
 export async function findTarget(batch, collection, id) {
-  const { documents, userId } = batch;
-  const document = await documents.read(collection, id);
-  if (!document || !READER_ID_GETTERS[collection](document).includes(userId)) return undefined;
-  if (!document.splitAt) return document;
-  return (await findTarget(batch, collection, deriveCopyId(id, userId))) ?? document;
+  const document = await findReadableDocument(batch, collection, id);
+  const mayHaveCopy = !document || (document.deletedAt && document.memberIds.length > 1);
+  if (!mayHaveCopy) return document;
+  return (
+    (await findReadableDocument(batch, collection, deriveCopyId(id, batch.userId))) ?? document
+  );
 }
 
 /** Like findTarget, but rejects the mutation if there is no target. */

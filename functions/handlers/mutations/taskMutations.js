@@ -16,12 +16,14 @@ async function assertListCapacity(batch, list) {
   if (await isListFull(batch, list)) throw new MutationRejection(REJECTION_CODES.sharedListFull);
 }
 
-async function readDestinationList(batch, sourceList, listId = sourceList.id) {
-  const list = await readLiveTarget(batch, 'lists', listId);
-  if (list.id !== sourceList.id && (list.isShared || sourceList.isShared)) {
+/** Returns the `listId` that `task`, now in `list`, has after a move to `requestedListId`. */
+async function resolveListId(batch, task, list, requestedListId = list.id) {
+  const destination = await readLiveTarget(batch, 'lists', requestedListId);
+  if (destination.id === list.id) return task.listId;
+  if (destination.isShared || task.memberIds.length > 1) {
     throw new MutationRejection(REJECTION_CODES.notAllowed);
   }
-  return list;
+  return destination.id;
 }
 
 /** Of two concurrent completions the first commit counts, and the second is not an edit. */
@@ -47,14 +49,14 @@ export async function createTask(batch, { targetId, fields, edit }) {
 
 export async function updateTask(batch, { targetId, fields, edit }) {
   const task = await readLiveTarget(batch, 'tasks', targetId);
-  const sourceList = await readLiveTarget(batch, 'lists', task.listId);
+  const list = await readLiveTarget(batch, 'lists', task.listId);
   const changes = omitUnchangedDone(task, fields);
   const { winningFields, fieldEdits, isSuperseded } = resolveTaskConflicts(task, changes, edit);
   if (Object.keys(winningFields).length === 0) return { isSuperseded };
 
-  const list = await readDestinationList(batch, sourceList, winningFields.listId);
+  const listId = await resolveListId(batch, task, list, winningFields.listId);
   const changedTask = applyTaskChanges(task, {
-    fields: { ...winningFields, listId: list.id },
+    fields: { ...winningFields, listId },
     userId: batch.userId,
     updatedAt: edit.editedAt,
   });
