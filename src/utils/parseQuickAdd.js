@@ -7,7 +7,8 @@ const MAX_PARSED_LENGTH = 3 * MAX_TITLE_LENGTH;
 
 function findCertainPhrases(text, referenceDate) {
   if (text.length > MAX_PARSED_LENGTH) return [];
-  const phrases = findPhrases(text, referenceDate);
+  // Copied text often has no-break spaces. Replacing one for one keeps the phrase indexes valid.
+  const phrases = findPhrases(text.replace(/\s/g, ' '), referenceDate);
   const title = removePhrases(text, phrases);
   if (/^[\s.!]*$/.test(title)) return [];
 

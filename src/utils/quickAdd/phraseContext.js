@@ -58,5 +58,5 @@ export function isBoundToNextWord({ text, textBefore, textAfter }) {
     // "Tomorrow call mum" has a date; "Tomorrow Never Dies" and "5am club" have none.
     return /^[A-Z]/.test(nextWord) || /^\d/.test(text) || CONTINUATION_WORDS.has(nextWord);
   }
-  return /^[a-z&–-]/i.test(nextWord) && !CLAUSE_WORDS.has(nextWord.toLowerCase());
+  return /^[^\d.,;:!(]/.test(nextWord) && !CLAUSE_WORDS.has(nextWord.toLowerCase());
 }

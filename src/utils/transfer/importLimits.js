@@ -4,20 +4,28 @@ const MAX_IMPORT_MEGABYTES = 10;
 export const MAX_IMPORT_BYTES = MAX_IMPORT_MEGABYTES * 1024 * 1024;
 export const MAX_IMPORT_TASK_COUNT = 10_000;
 
+// Steps and notes do not count as tasks. This allows the most tasks, each with the most steps.
+const MAX_IMPORT_LINE_COUNT = 250_000;
+
+function createLimitError(limit, unit) {
+  return new ImportError(
+    `You can import up to ${limit.toLocaleString('en-US')} ${unit} at a time. Split this into smaller parts.`,
+  );
+}
+
 /** Call with a file's size before reading it. */
 export function assertImportSize(byteCount) {
-  if (byteCount > MAX_IMPORT_BYTES) {
-    throw new ImportError(
-      `You can import up to ${MAX_IMPORT_MEGABYTES} MB at a time. Split this into smaller parts.`,
-    );
-  }
+  if (byteCount > MAX_IMPORT_BYTES) throw createLimitError(MAX_IMPORT_MEGABYTES, 'MB');
 }
 
 export function assertTaskCount(taskCount) {
-  if (taskCount > MAX_IMPORT_TASK_COUNT) {
-    const limit = MAX_IMPORT_TASK_COUNT.toLocaleString('en-US');
-    throw new ImportError(
-      `You can import up to ${limit} tasks at a time. Split this into smaller parts.`,
-    );
+  if (taskCount > MAX_IMPORT_TASK_COUNT) throw createLimitError(MAX_IMPORT_TASK_COUNT, 'tasks');
+}
+
+export function assertLineCount(text) {
+  const lineCount = text.split('\n', MAX_IMPORT_LINE_COUNT + 1).length;
+  if (lineCount > MAX_IMPORT_LINE_COUNT) {
+    const lineLimit = MAX_IMPORT_LINE_COUNT.toLocaleString('en-US');
+    throw createLimitError(MAX_IMPORT_TASK_COUNT, `tasks on ${lineLimit} lines`);
   }
 }

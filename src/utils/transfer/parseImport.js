@@ -1,5 +1,5 @@
 import { ImportError } from './ImportError';
-import { assertImportSize } from './importLimits';
+import { assertImportSize, assertLineCount } from './importLimits';
 import { parseExportJson } from './parseExportJson';
 import { parseTextLines } from './parseTextLines';
 import { parseTodoistCsv } from './parseTodoistCsv';
@@ -10,6 +10,7 @@ const DEFAULT_LIST_NAME = 'Imported';
 const ZIP_SIGNATURE = 'PK\x03\x04';
 
 function assertPlainText(text) {
+  if (text.trim() === '') throw new ImportError('This file is empty.');
   if (text.startsWith(ZIP_SIGNATURE)) {
     throw new ImportError(
       'This is a ZIP archive or a spreadsheet. Unzip it or save it as CSV, then choose the CSV file.',
@@ -33,6 +34,7 @@ function getListName(fileName) {
 function parseDraftLists({ fileName, text, referenceDate }) {
   if (/\.json$/i.test(fileName) || /^\s*\{\s*"/.test(text)) return parseExportJson(text);
 
+  assertLineCount(text);
   const header = findTodoistHeader(text);
   if (!header && /\.[ct]sv$/i.test(fileName)) {
     throw new ImportError(

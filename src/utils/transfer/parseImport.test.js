@@ -40,6 +40,12 @@ describe('parsePastedLines', () => {
     ]);
   });
 
+  it('reads a line copied with no-break spaces', () => {
+    expect(parseTasks('- [ ] Milk on friday'.replaceAll(' ', '\u00a0'))).toEqual([
+      { title: 'Milk', dueDate: '2027-01-15' },
+    ]);
+  });
+
   it('makes an indented line a step', () => {
     expect(parseTasks('- Pack\n  - [x] Socks\n- Leave')).toEqual([
       { title: 'Pack', steps: { 'step-1': { title: 'Socks', sortIndex: 0, done: true } } },
@@ -87,6 +93,8 @@ describe('parseImportFile', () => {
     ['large.txt', 'up to 10 MB', 'a'.repeat(MAX_IMPORT_BYTES + 1)],
     ['long.txt', 'up to 10,000 tasks', 'Milk\n'.repeat(10_001)],
     ['long.csv', 'up to 10,000 tasks', `TYPE,CONTENT\n${'task,Milk\n'.repeat(10_001)}`],
+    ['steps.txt', '250,000 lines', `Pack\n${'  Sock\n'.repeat(250_000)}`],
+    ['empty.csv', 'is empty', ''],
     ['header.csv', 'no tasks', 'TYPE,CONTENT\n'],
     ['latin1.txt', "isn't UTF-8", 'Caf\uFFFD'],
     ['utf16.txt', "isn't UTF-8", 'M\0i\0l\0k\0'],

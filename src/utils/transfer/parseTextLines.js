@@ -7,9 +7,9 @@ const TAB_AS_SPACES = '    ';
 const MIN_STEP_INDENT = 2;
 
 const HEADING_PATTERN = /^#{1,6}\s+(\S.*)/;
-const DIVIDER_PATTERN = /^[-*_=\s]*$/;
+const DIVIDER_PATTERN = /^[-*_=`\s]*$/;
 const LIST_MARKER_PATTERN = /^(?:(?:[-*+–—]|\(?\d{1,5}[.)])(?:\s+|$)|[•◦▪‣·●○]\s*)/;
-const CHECKBOX_PATTERN = /^(?:\[[ x]?\](?!\()|[☐☑☒✓✔✅]\uFE0F?)\s*/i;
+const CHECKBOX_PATTERN = /^(?:\[[\sx]?\](?!\()|[☐☑☒✓✔✅]\uFE0F?)\s*/i;
 const CHECK_MARK_PATTERN = /[x☑☒✓✔✅]/i;
 
 function parseLine(line) {

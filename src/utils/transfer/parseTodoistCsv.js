@@ -1,12 +1,7 @@
 import { assertTaskCount } from './importLimits';
 import { createWarning, quoteText } from './taskDrafts';
-import { createTodoistDateParser } from './todoistDates';
-import { readTodoistRows } from './todoistRows';
+import { getRowType, isIndented, readTodoistRows } from './todoistRows';
 import { addStepFromRow, createDraftFromRow, getPriority } from './todoistTasks';
-
-function getRowType(row) {
-  return row.TYPE?.toLowerCase() ?? 'task';
-}
 
 function createOmissionWarning(omittedText, reason) {
   return { ...createWarning(`${quoteText(omittedText)} is left out: ${reason}.`), omittedText };
@@ -26,10 +21,9 @@ function groupRows(rows) {
     if (type === 'section') {
       sectionRow = row;
       group = null;
-    } else if (!row.CONTENT || !['task', 'note'].includes(type)) {
-      const reason = row.CONTENT ? "it isn't a task, section or note" : 'its CONTENT is empty';
-      warnings.push(createOmissionWarning(Object.values(row).join(', '), reason));
-    } else if (group && (type === 'note' || Number(row.INDENT) > 1)) {
+    } else if (!row.CONTENT) {
+      warnings.push(createOmissionWarning(Object.values(row).join(', '), 'its CONTENT is empty'));
+    } else if (group && (type === 'note' || isIndented(row))) {
       group.childRows.push(row);
     } else if (type === 'note') {
       warnings.push(createOmissionWarning(row.CONTENT, 'this note has no task above it'));
@@ -41,8 +35,8 @@ function groupRows(rows) {
   return { groups, warnings };
 }
 
-function createDraftFromGroup({ row, sectionRow, childRows }, parseDate) {
-  const draft = createDraftFromRow(row, parseDate);
+function createDraftFromGroup({ row, sectionRow, childRows }, referenceDate) {
+  const draft = createDraftFromRow(row, referenceDate);
   for (const childRow of childRows) {
     if (getRowType(childRow) === 'note') draft.noteLines.push(childRow.CONTENT);
     else addStepFromRow(draft, childRow);
@@ -77,8 +71,7 @@ export function parseTodoistCsv({ text, header, listName, referenceDate }) {
       createWarning("Only priority 1 becomes important. Priorities 2 and 3 aren't kept."),
     );
   }
-  const parseDate = createTodoistDateParser(referenceDate);
-  const drafts = groups.map((group) => createDraftFromGroup(group, parseDate));
+  const drafts = groups.map((group) => createDraftFromGroup(group, referenceDate));
   return {
     draftLists: [{ name: listName, drafts }],
     warnings: warnings.concat(listSectionWarnings(rows, groups)),

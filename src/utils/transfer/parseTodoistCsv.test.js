@@ -73,7 +73,7 @@ describe('Todoist files', () => {
 
   it.each([
     ['note,Project comment', '“Project comment” is left out: this note has no task above it.'],
-    ['event,Party', "“event, Party” is left out: it isn't a task, section or note."],
+    ['task,,1', '“task, 1” is left out: its CONTENT is empty.'],
     ['section,Later\nsection,Now', '“Later” is left out: this section has no tasks.'],
     ['task,Shop,2', "Only priority 1 becomes important. Priorities 2 and 3 aren't kept."],
   ])('warns about %j', (rows, message) => {
@@ -105,6 +105,7 @@ describe('Todoist dates', () => {
     ['every mon, fri', 'en', "is a repeat that this app doesn't have"],
     ['someday', 'en', "can't be read"],
     ['Feb 30 2027', 'en', "can't be read"],
+    ['in 9999999 days', 'en', "can't be read"],
     ['mar 15', 'es', "can't be read"],
   ])('moves "%s" (%s) to the notes', (DATE, DATE_LANG, problem) => {
     expect(parseRow({ DATE, DATE_LANG })).toEqual({
@@ -131,6 +132,7 @@ describe('values that do not fit a task', () => {
     [{ DATE: 'Jan 15', DEADLINE: 'Jan 20' }, 'Deadline: Jan 20'],
     [{ DURATION: '2', DURATION_UNIT: 'day' }, 'Duration: 2 day'],
     [{ DURATION: '601', DURATION_UNIT: 'minute' }, 'Duration: 601 minute'],
+    [{ TYPE: 'event' }, 'Type: event'],
     [{ PRIORITY: 'high' }, 'Priority: high'],
     [{ RESPONSIBLE: 'Ada (7)' }, 'Responsible: Ada (7)'],
     [{ CONTENT: `${'a'.repeat(119)}📚 the rest` }, '…the rest'],

@@ -1,7 +1,9 @@
+import { isCalendarDate } from '@focus-buddy-do/functions/domain/calendarDates';
 import { getCalendarDate, getClockTime, parseDateComponents } from '../quickAdd/dateComponents';
 import { findPhrases, getPhraseFields, removePhrases } from '../quickAdd/findPhrases';
 
 const MAX_DATE_LENGTH = 80;
+const ISO_DATE_PATTERN = /^(\d{4}-\d{2}-\d{2})(?:[T ]((?:[01]\d|2[0-3]):[0-5]\d)(?::\d{2})?)?$/;
 const REPEAT_PATTERN = /^(?:every|daily|weekly|monthly|yearly)/i;
 const NUMERIC_DATE_PATTERN = /(?:^|\s)(\d{1,2})[/.-](\d{1,2})(?!\d| ?[ap]m)/i;
 const UNREADABLE_RESULT = { fields: {}, problem: "can't be read" };
@@ -46,6 +48,7 @@ function parseSingleDate(text, referenceDate) {
   }
 
   const dueDate = getCalendarDate(components);
+  if (!isCalendarDate(dueDate)) return UNREADABLE_RESULT;
   if (components.isCertain('timezoneOffset')) {
     return { fields: { dueDate }, problem: 'has its own timezone and gets no reminder' };
   }
@@ -59,23 +62,18 @@ function parseSingleDate(text, referenceDate) {
 }
 
 /**
- * Returns `parseDate(text, language)`, which gives `{fields, problem?}` for a DATE or DEADLINE cell.
- * `problem` completes the sentence "The date … ". Results are cached, since rows share dates.
+ * Returns `{fields, problem?}` for a DATE or DEADLINE cell. `problem` completes the sentence
+ * "The date …".
  */
-export function createTodoistDateParser(referenceDate) {
-  const resultByText = new Map();
+export function parseTodoistDate({ text, language = 'en', referenceDate }) {
+  const [, dueDate, reminderTime = null] = ISO_DATE_PATTERN.exec(text) ?? [];
+  if (dueDate && isCalendarDate(dueDate)) return { fields: { dueDate, reminderTime } };
 
-  function parseUncachedDate(text) {
-    if (isAmbiguousDate(text)) return { fields: {}, problem: 'could be day or month first' };
-    const parseText = REPEAT_PATTERN.test(text) ? parseRepeat : parseSingleDate;
-    return parseText(text.replace(/\s+/g, ' '), referenceDate);
-  }
+  // Words of another language can look English: Spanish "mar 15" is Tuesday the 15th.
+  const isReadable = /^en/i.test(language) || /^\d/.test(text);
+  if (!isReadable || text.length > MAX_DATE_LENGTH) return UNREADABLE_RESULT;
+  if (isAmbiguousDate(text)) return { fields: {}, problem: 'could be day or month first' };
 
-  return function parseDate(text, language = 'en') {
-    // Words of another language can look English: Spanish "mar 15" is Tuesday the 15th.
-    const isReadable = /^en/i.test(language) || /^\d/.test(text);
-    if (!isReadable || text.length > MAX_DATE_LENGTH) return UNREADABLE_RESULT;
-    if (!resultByText.has(text)) resultByText.set(text, parseUncachedDate(text));
-    return resultByText.get(text);
-  };
+  const parseText = REPEAT_PATTERN.test(text) ? parseRepeat : parseSingleDate;
+  return parseText(text.replace(/\s+/g, ' '), referenceDate);
 }

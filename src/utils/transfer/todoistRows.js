@@ -1,5 +1,6 @@
 import Papa from 'papaparse';
 import { ImportError } from './ImportError';
+import { assertTaskCount } from './importLimits';
 
 const DELIMITERS = [',', ';', '\t', '|'];
 const HEADER_SEARCH_LENGTH = 10_000;
@@ -44,22 +45,40 @@ function createRow(cells, columnNames) {
   return row;
 }
 
-function isRepeatedHeader(row) {
+function isEmptyOrRepeatedHeader(row) {
   return Object.entries(row).every(([name, value]) => normalizeColumnName(value) === name);
 }
 
-/** Returns the rows below the header, each mapping a column name to its non-empty trimmed cell. */
+export function getRowType(row) {
+  return row.TYPE?.toLowerCase() ?? 'task';
+}
+
+export function isIndented(row) {
+  return Number(row.INDENT) > 1;
+}
+
+/**
+ * Returns the rows below the header, each mapping a column name to its non-empty trimmed cell.
+ * Parsing stops at the first row past the task limit.
+ */
 export function readTodoistRows(text, { columnNames, delimiter, bodyIndex }) {
-  const { data, errors } = Papa.parse(text.slice(bodyIndex), {
-    delimiter,
-    newline: '\n',
-    skipEmptyLines: 'greedy',
-  });
-  if (errors.length > 0) {
-    const lineNumber = text.slice(0, bodyIndex + errors[0].index).split('\n').length;
-    throw new ImportError(
-      `Line ${lineNumber} has a missing or misplaced quotation mark. Fix it or export the file again.`,
-    );
+  const rows = [];
+  let taskCount = 0;
+
+  function addRow({ data: cells, errors }) {
+    if (errors.length > 0) {
+      const lineNumber = text.slice(0, bodyIndex + errors[0].index).split('\n').length;
+      throw new ImportError(
+        `Line ${lineNumber} has a missing or misplaced quotation mark. Fix it or export the file again.`,
+      );
+    }
+    const row = createRow(cells, columnNames);
+    if (isEmptyOrRepeatedHeader(row)) return;
+    if (row.CONTENT && getRowType(row) === 'task' && !isIndented(row)) taskCount += 1;
+    assertTaskCount(taskCount);
+    rows.push(row);
   }
-  return data.map((cells) => createRow(cells, columnNames)).filter((row) => !isRepeatedHeader(row));
+
+  Papa.parse(text.slice(bodyIndex), { delimiter, newline: '\n', step: addRow });
+  return rows;
 }

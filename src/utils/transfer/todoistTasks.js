@@ -1,5 +1,7 @@
 import { MAX_ESTIMATE_MIN } from '@focus-buddy-do/functions/domain/tasks';
 import { createTaskDraft, quoteText } from './taskDrafts';
+import { parseTodoistDate } from './todoistDates';
+import { getRowType } from './todoistRows';
 
 // Columns that define the outline, and Todoist's bookkeeping, which the user did not write.
 const STRUCTURE_COLUMNS = [
@@ -43,7 +45,7 @@ function getEstimateMin(row) {
 }
 
 /** Returns the draft for a top-level row. Its @labels stay in the title, where search finds them. */
-export function createDraftFromRow(row, parseDate) {
+export function createDraftFromRow(row, referenceDate) {
   const draft = createTaskDraft({
     title: row.CONTENT,
     important: getPriority(row) === 1,
@@ -59,13 +61,18 @@ export function createDraftFromRow(row, parseDate) {
   for (const columnName of ['DATE', 'DEADLINE'].filter((name) => row[name])) {
     const { fields, problem } = draft.fields.dueDate
       ? { problem: 'is a second date' }
-      : parseDate(row[columnName], row[`${columnName}_LANG`]);
+      : parseTodoistDate({
+          text: row[columnName],
+          language: row[`${columnName}_LANG`],
+          referenceDate,
+        });
     Object.assign(draft.fields, fields);
     if (problem) moveToNotes(columnName, problem);
   }
   if (row.DURATION && !draft.fields.estimateMin) {
     moveToNotes('DURATION', `isn't 1 to ${MAX_ESTIMATE_MIN} minutes`);
   }
+  if (getRowType(row) !== 'task') moveToNotes('TYPE', "isn't task, section or note");
   if (Number.isNaN(getPriority(row))) moveToNotes('PRIORITY', "isn't 1 to 4");
   if (row.INDENT && Number.isNaN(Number(row.INDENT))) moveToNotes('INDENT', "isn't a number");
   for (const columnName of listOtherColumns(row, TASK_COLUMNS)) {
