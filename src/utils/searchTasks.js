@@ -11,14 +11,32 @@ const searchTextByTask = new WeakMap();
 function getSearchText(task) {
   let searchText = searchTextByTask.get(task);
   if (!searchText) {
-    let details = task.notes;
-    for (const step of Object.values(task.steps)) {
-      details += `\n${step.title}`;
-    }
-    searchText = { title: normalizeSearchText(task.title), details: normalizeSearchText(details) };
+    searchText = { title: normalizeSearchText(task.title), details: null };
     searchTextByTask.set(task, searchText);
   }
   return searchText;
+}
+
+function normalizeDetails({ notes, steps }) {
+  let details = notes;
+  for (const stepId in steps) {
+    details += `\n${steps[stepId].title}`;
+  }
+  return normalizeSearchText(details);
+}
+
+/** Returns 'title' if the title alone has every word, 'details' if the task does, otherwise null. */
+function getMatchKind(task, words) {
+  const searchText = getSearchText(task);
+  let matchKind = 'title';
+  for (const word of words) {
+    if (searchText.title.includes(word)) continue;
+    // Deferred, because most titles match the first keystroke, which also fills the cache.
+    searchText.details ??= normalizeDetails(task);
+    if (!searchText.details.includes(word)) return null;
+    matchKind = 'details';
+  }
+  return matchKind;
 }
 
 function splitQuery(query) {
@@ -33,18 +51,13 @@ export function searchTasks(tasks, query) {
   const words = splitQuery(query);
   if (words.length === 0) return [];
 
-  const open = { titleMatches: [], detailMatches: [] };
-  const done = { titleMatches: [], detailMatches: [] };
+  const openMatches = { title: [], details: [] };
+  const doneMatches = { title: [], details: [] };
   for (const task of tasks) {
-    const { title, details } = getSearchText(task);
-    const group = task.done ? done : open;
-    if (words.every((word) => title.includes(word))) {
-      group.titleMatches.push(task);
-    } else if (words.every((word) => details.includes(word) || title.includes(word))) {
-      group.detailMatches.push(task);
-    }
+    const matchKind = getMatchKind(task, words);
+    if (matchKind) (task.done ? doneMatches : openMatches)[matchKind].push(task);
   }
-  return open.titleMatches.concat(open.detailMatches, done.titleMatches, done.detailMatches);
+  return openMatches.title.concat(openMatches.details, doneMatches.title, doneMatches.details);
 }
 
 /** Normalization changes lengths, so an index into normalized text is mapped back by character. */
