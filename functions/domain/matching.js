@@ -54,3 +54,22 @@ export function isCandidate(entry, otherEntry, nowMs) {
   const distanceMinutes = getClockDistanceMinutes(nowMs, entry.timezone, otherEntry.timezone);
   return distanceMinutes <= MAX_CLOCK_DISTANCE_MINUTES;
 }
+
+/**
+ * Returns the entry that `ownEntry` would be paired with if `entries` (oldest first) had arrived
+ * one at a time, each taking the oldest waiting candidate. Returns null if there is none.
+ */
+export function findArrivalOrderPartner(entries, ownEntry, nowMs) {
+  const waitingEntries = [];
+  for (const entry of entries) {
+    const candidateIndex = waitingEntries.findIndex((other) => isCandidate(entry, other, nowMs));
+    if (candidateIndex === -1) {
+      waitingEntries.push(entry);
+      continue;
+    }
+    const [candidate] = waitingEntries.splice(candidateIndex, 1);
+    if (entry === ownEntry) return candidate;
+    if (candidate === ownEntry) return entry;
+  }
+  return null;
+}

@@ -2,6 +2,7 @@ import { string } from 'yup';
 import { DELETE_CONFIRMATION } from '../../domain/accounts.js';
 import { createUserDocument } from '../../domain/profiles.js';
 import { createObjectSchema } from '../../domain/schemas.js';
+import { createRefusalError } from '../support/errors.js';
 import { parsePayload } from '../support/parsePayload.js';
 import { getRevisionFields } from '../support/revisions.js';
 import { propagateDeletion } from './propagateDeletion.js';
@@ -15,7 +16,7 @@ const CLEARED_PROFILE = {
   displayName: null,
   avatarUrl: null,
   topics: [],
-  // Stopping a time session that is still open requires a valid timezone.
+  // A device that has not yet signed out still formats dates with this value.
   timezone: 'UTC',
   discoverable: false,
 };
@@ -25,6 +26,8 @@ async function markUserDeleted(transaction, { db, clock, userId }) {
   const snapshot = await transaction.get(db.doc(`users/${userId}`));
   const user = snapshot.data() ?? createUserDocument({ id: userId, createdAt: clock.now() });
   if (user.deletedAt) return;
+  // Deleting a disabled Auth user would let the same Google account register again.
+  if (user.disabledAt) throw createRefusalError('accountDisabled', `User ${userId} is disabled`);
   transaction.set(snapshot.ref, {
     ...user,
     ...CLEARED_PROFILE,

@@ -4,6 +4,7 @@ import { appendMessage, messageTextSchema } from '../../domain/messages.js';
 import { createObjectSchema } from '../../domain/schemas.js';
 import { readConversation } from '../matching/matchQueries.js';
 import { createAccessError, createRefusalError } from '../support/errors.js';
+import { runOptimisticTransaction } from '../support/optimisticTransactions.js';
 import { parsePayload } from '../support/parsePayload.js';
 import { consumeRateLimit, readRateLimitUsage } from '../support/rateLimits.js';
 
@@ -19,9 +20,9 @@ export async function sendMessage(context, payload) {
   const { messageId, matchId, text } = parsePayload(payloadSchema, payload);
   const messageReference = db.doc(`messages/${messageId}`);
 
-  return db.runTransaction(async (transaction) => {
-    const [match, storedSnapshot, rateLimitUsage] = await Promise.all([
-      readConversation(transaction, context, matchId),
+  return runOptimisticTransaction(db, async (transaction) => {
+    const match = await readConversation(transaction, context, matchId);
+    const [storedSnapshot, rateLimitUsage] = await Promise.all([
       transaction.get(messageReference),
       readRateLimitUsage(transaction, context, 'sendMessage'),
     ]);

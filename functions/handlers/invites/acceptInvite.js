@@ -68,13 +68,14 @@ async function redeemInvite(transaction, context, inviteCode) {
   }
   await assertCanMatch(transaction, context, inviter.id);
 
+  const users = [inviter, user];
   const match = createMatchDocument({
     id: randomUUID(),
-    users: [inviter, user],
+    users,
     topic: invite.topic,
     createdAt: clock.now(),
   });
-  activateMatch(transaction, context, match);
+  activateMatch(transaction, context, { match, users });
   transaction.update(db.doc(`invites/${inviteCode}`), { matchId: match.id });
   return { matchId: match.id };
 }

@@ -1,15 +1,16 @@
 import { randomUUID } from 'node:crypto';
-import { createMatchDocument, MAX_ACTIVE_MATCH_COUNT } from '../../domain/matches.js';
-import { isCandidate, POLL_TIMEOUT_MS, SEARCH_STATUSES } from '../../domain/matching.js';
-import { awaitConditionalWrite } from '../support/preconditions.js';
-import { readActiveUser } from '../support/users.js';
-import { isPairBlocked, readActivePartnerIds } from './matchQueries.js';
+import { createMatchDocument } from '../../domain/matches.js';
+import {
+  findArrivalOrderPartner,
+  isCandidate,
+  POLL_TIMEOUT_MS,
+  SEARCH_STATUSES,
+} from '../../domain/matching.js';
+import { runOptimisticTransaction } from '../support/optimisticTransactions.js';
 import { getEntryReference } from './queueEntries.js';
+import { readMatchableUsers } from './searchEligibility.js';
 
-// Bounds the work of one request. The next poll tries again.
-const MAX_PAIRING_ATTEMPT_COUNT = 10;
-
-/** Returns the snapshots of the entries that are searching on `topic`, oldest first. */
+/** Returns the entries that are searching on `topic`, oldest first. */
 async function readLiveEntries(transaction, { db, clock }, topic) {
   const { docs } = await transaction.get(
     db
@@ -18,50 +19,44 @@ async function readLiveEntries(transaction, { db, clock }, topic) {
       .where('status', '==', SEARCH_STATUSES.searching)
       .where('polledAt', '>', clock.now() - POLL_TIMEOUT_MS),
   );
-  return docs.toSorted((first, second) => first.get('enqueuedAt') - second.get('enqueuedAt'));
+  return docs
+    .map((snapshot) => snapshot.data())
+    .sort((first, second) => first.enqueuedAt - second.enqueuedAt);
 }
 
-/** Returns the users and entry snapshots of the oldest eligible candidate and the caller. */
-async function findPair(transaction, context, topic) {
-  const { db, clock, userId } = context;
-  const snapshots = await readLiveEntries(transaction, context, topic);
-  const ownSnapshot = snapshots.find(({ id }) => id === userId);
-  if (!ownSnapshot) return null;
-
-  for (const snapshot of snapshots) {
-    if (!isCandidate(ownSnapshot.data(), snapshot.data(), clock.now())) continue;
-    const [user, candidateSnapshot, partnerIds, isBlocked] = await Promise.all([
-      readActiveUser(transaction, context),
-      transaction.get(db.doc(`users/${snapshot.id}`)),
-      readActivePartnerIds(transaction, db, snapshot.id),
-      isPairBlocked(transaction, db, [userId, snapshot.id]),
-    ]);
-    if (isBlocked || !candidateSnapshot.get('discoverable')) continue;
-    if (partnerIds.includes(userId) || partnerIds.length >= MAX_ACTIVE_MATCH_COUNT) continue;
-    return { users: [candidateSnapshot.data(), user], entrySnapshots: [snapshot, ownSnapshot] };
-  }
-  return null;
-}
-
-// Concurrent searchers all select the oldest entry. Read-write transactions would deadlock on it
-// and back off for seconds, whereas a failed precondition is reported at once.
-function commitPair({ db, clock }, { users, entrySnapshots }, topic) {
+function createPendingMatch(transaction, { db, clock }, { users, topic }) {
   const match = createMatchDocument({ id: randomUUID(), users, topic, createdAt: clock.now() });
-  const entryFields = { status: SEARCH_STATUSES.pending, matchId: match.id };
-  const batch = db.batch().create(db.doc(`matches/${match.id}`), match);
-  for (const { ref, updateTime } of entrySnapshots) {
-    batch.update(ref, entryFields, { lastUpdateTime: updateTime });
+  transaction.create(db.doc(`matches/${match.id}`), match);
+  for (const userId of match.memberIds) {
+    transaction.update(getEntryReference(db, userId), {
+      status: SEARCH_STATUSES.pending,
+      matchId: match.id,
+    });
   }
-  return awaitConditionalWrite(batch.commit());
 }
 
-async function pairCaller(context, topic) {
-  for (let attemptIndex = 0; attemptIndex < MAX_PAIRING_ATTEMPT_COUNT; attemptIndex += 1) {
-    const pair = await context.db.runTransaction(
-      (transaction) => findPair(transaction, context, topic),
-      { readOnly: true },
-    );
-    if (!pair || (await commitPair(context, pair, topic))) return;
+/**
+ * Returns the candidates oldest first. Concurrent searchers would all retry on the same oldest
+ * entry and form one pair a round, so a retry starts with the partner that arrival order assigns.
+ */
+function listCandidates(entries, ownEntry, { nowMs, isRetry }) {
+  const candidates = entries.filter((entry) => isCandidate(ownEntry, entry, nowMs));
+  const assignedEntry = isRetry && findArrivalOrderPartner(entries, ownEntry, nowMs);
+  return assignedEntry ? [...new Set([assignedEntry, ...candidates])] : candidates;
+}
+
+async function pairCaller(transaction, context, { topic, isRetry }) {
+  const { db, clock, userId } = context;
+  const entries = await readLiveEntries(transaction, context, topic);
+  const ownEntry = entries.find((entry) => entry.userId === userId);
+  if (!ownEntry) return;
+
+  for (const candidate of listCandidates(entries, ownEntry, { nowMs: clock.now(), isRetry })) {
+    const users = await readMatchableUsers(transaction, db, [candidate.userId, userId]);
+    if (users) {
+      createPendingMatch(transaction, context, { users, topic });
+      return;
+    }
   }
 }
 
@@ -74,9 +69,17 @@ function getSearchState(entry) {
 
 /** Tries to pair the caller if they are searching, and returns their search state. */
 export async function advanceSearch(context) {
-  const entryReference = getEntryReference(context.db, context.userId);
+  const { db, userId } = context;
+  const entryReference = getEntryReference(db, userId);
   const entry = (await entryReference.get()).data();
   if (entry?.status !== SEARCH_STATUSES.searching) return getSearchState(entry);
-  await pairCaller(context, entry.topic);
+  try {
+    await runOptimisticTransaction(db, (transaction, { isRetry }) =>
+      pairCaller(transaction, context, { topic: entry.topic, isRetry }),
+    );
+  } catch (error) {
+    // Other searchers took each candidate first. The caller stays queued for the next poll.
+    if (error.code !== 'aborted') throw error;
+  }
   return getSearchState((await entryReference.get()).data());
 }

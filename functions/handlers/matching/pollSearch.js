@@ -1,7 +1,9 @@
 import { isResponseOverdue } from '../../domain/matches.js';
 import { SEARCH_STATUSES } from '../../domain/matching.js';
 import { createObjectSchema } from '../../domain/schemas.js';
+import { runOptimisticTransaction } from '../support/optimisticTransactions.js';
 import { parsePayload } from '../support/parsePayload.js';
+import { readActiveUser } from '../support/users.js';
 import { advanceSearch } from './advanceSearch.js';
 import { endPendingMatch, getEntryReference, readSearch, removeSearch } from './queueEntries.js';
 import { findSearchRefusal } from './searchEligibility.js';
@@ -15,12 +17,12 @@ const payloadSchema = createObjectSchema();
 export async function pollSearch(context, payload) {
   const { db, clock, userId } = context;
   parsePayload(payloadSchema, payload);
-  const refusal = await findSearchRefusal(context);
 
-  await db.runTransaction(async (transaction) => {
+  await runOptimisticTransaction(db, async (transaction) => {
+    const user = await readActiveUser(transaction, context);
     const { entry, pendingMatch } = await readSearch(transaction, context);
     if (!pendingMatch && entry?.status !== SEARCH_STATUSES.searching) return;
-    if (refusal) {
+    if (await findSearchRefusal(transaction, db, user)) {
       await removeSearch(transaction, context);
       return;
     }

@@ -3,18 +3,18 @@ import { documentIdSchema } from '../../domain/ids.js';
 import {
   getAcceptanceField,
   getPartnerId,
-  getProfilesByUserId,
   hasAccepted,
   isResponseOverdue,
-  MAX_ACTIVE_MATCH_COUNT,
 } from '../../domain/matches.js';
 import { SEARCH_STATUSES } from '../../domain/matching.js';
 import { createObjectSchema } from '../../domain/schemas.js';
+import { runOptimisticTransaction } from '../support/optimisticTransactions.js';
 import { parsePayload } from '../support/parsePayload.js';
 import { activateMatch } from './activateMatch.js';
-import { isPairBlocked, readActivePartnerIds, readOwnMatch } from './matchQueries.js';
+import { readOwnMatch } from './matchQueries.js';
 import { pollSearch } from './pollSearch.js';
 import { endPendingMatch, getEntryReference } from './queueEntries.js';
+import { readMatchableUsers } from './searchEligibility.js';
 
 const payloadSchema = createObjectSchema({
   matchId: documentIdSchema.required(),
@@ -22,26 +22,14 @@ const payloadSchema = createObjectSchema({
 });
 
 /** Repeats the pairing checks, because an invite or a block can arrive while a match is pending. */
-async function canActivate(transaction, db, { memberIds }) {
-  if (await isPairBlocked(transaction, db, memberIds)) return false;
-  const partnerIdLists = await Promise.all(
-    memberIds.map((userId) => readActivePartnerIds(transaction, db, userId)),
-  );
-  return (
-    partnerIdLists.every((partnerIds) => partnerIds.length < MAX_ACTIVE_MATCH_COUNT) &&
-    !partnerIdLists[0].includes(memberIds[1])
-  );
-}
-
 async function resolveAcceptedMatch(transaction, context, match) {
   const { db } = context;
-  const userReferences = match.memberIds.map((userId) => db.doc(`users/${userId}`));
-  const users = (await transaction.getAll(...userReferences)).map((snapshot) => snapshot.data());
-  if (!users.every((user) => user.discoverable) || !(await canActivate(transaction, db, match))) {
+  const users = await readMatchableUsers(transaction, db, match.memberIds);
+  if (!users) {
     endPendingMatch(transaction, context, match, { isSkip: true });
     return;
   }
-  activateMatch(transaction, context, { ...match, profiles: getProfilesByUserId(users) });
+  activateMatch(transaction, context, { match, users });
   for (const userId of match.memberIds) {
     transaction.update(getEntryReference(db, userId), { status: SEARCH_STATUSES.matched });
   }
@@ -51,7 +39,7 @@ async function resolveAcceptedMatch(transaction, context, match) {
 export async function respondToMatch(context, payload) {
   const { db, clock, userId } = context;
   const { matchId, accepted } = parsePayload(payloadSchema, payload);
-  await db.runTransaction(async (transaction) => {
+  await runOptimisticTransaction(db, async (transaction) => {
     const match = await readOwnMatch(transaction, context, matchId);
     if (match.state !== 'pending') return;
     if (!accepted || isResponseOverdue(match, clock.now())) {

@@ -2,6 +2,7 @@ import { isResponseOverdue } from '../../domain/matches.js';
 import { createQueueEntry } from '../../domain/matching.js';
 import { topicSchema } from '../../domain/profiles.js';
 import { createObjectSchema } from '../../domain/schemas.js';
+import { runOptimisticTransaction } from '../support/optimisticTransactions.js';
 import { parsePayload } from '../support/parsePayload.js';
 import { readActiveUser } from '../support/users.js';
 import { advanceSearch } from './advanceSearch.js';
@@ -14,11 +15,12 @@ const payloadSchema = createObjectSchema({ topic: topicSchema });
 export async function startSearch(context, payload) {
   const { db, clock, userId } = context;
   const { topic } = parsePayload(payloadSchema, payload);
-  const refusal = await findSearchRefusal(context);
-  if (refusal) throw refusal;
 
-  await db.runTransaction(async (transaction) => {
+  await runOptimisticTransaction(db, async (transaction) => {
     const user = await readActiveUser(transaction, context);
+    const refusal = await findSearchRefusal(transaction, db, user);
+    if (refusal) throw refusal;
+
     const { pendingMatch } = await readSearch(transaction, context);
     if (pendingMatch) {
       if (pendingMatch.topic === topic && !isResponseOverdue(pendingMatch, clock.now())) return;

@@ -17,7 +17,7 @@ function copyList(list, userId) {
   return { ...list, ownerId: userId, isShared: false, matchId: null };
 }
 
-function copyTask(task, userId) {
+export function copyTask(task, userId) {
   return {
     ...task,
     listId: deriveCopyId(task.listId, userId),
