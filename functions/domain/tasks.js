@@ -49,9 +49,13 @@ const stepChangeSchema = createObjectSchema({
 // One edit can remove every step and add as many new ones.
 const MAX_STEP_CHANGE_COUNT = 2 * MAX_STEP_COUNT;
 
+// Building a schema costs more than validating with one, and most edits have no steps.
+const absentStepChangesSchema = object().default(undefined);
+
 /** Maps a step id to its changed fields, or to null to remove the step. */
 const stepChangesSchema = lazy((stepChanges) => {
-  const stepIds = Object.keys(stepChanges ?? {})
+  if (!stepChanges) return absentStepChangesSchema;
+  const stepIds = Object.keys(stepChanges)
     .slice(0, MAX_STEP_CHANGE_COUNT)
     .filter((stepId) => documentIdSchema.isValidSync(stepId));
   return object(Object.fromEntries(stepIds.map((stepId) => [stepId, stepChangeSchema])))

@@ -63,7 +63,11 @@ async function applyMutation(batch, mutation) {
 
 async function applyBatch(batch, mutations) {
   const { documents } = batch;
-  await preloadDocuments(batch, mutations);
+  const [, user] = await Promise.all([
+    preloadDocuments(batch, mutations),
+    readActiveUser(batch.transaction, batch),
+  ]);
+  documents.register('users', user.id, user);
 
   const outcomes = [];
   for (const mutation of mutations) {
@@ -90,7 +94,10 @@ async function runFollowUp(context, { type, fields }, { status, document }) {
   if (fields?.discoverable === false && !document?.discoverable) await cancelSearch(context, {});
 }
 
-/** Applies a device's queued mutations in order, in one transaction. */
+/**
+ * Applies a device's queued mutations in order, in one transaction. It must lock what it only
+ * reads: otherwise a task could be added to a list that is being split or deleted, and be lost.
+ */
 export async function applyMutations(context, payload) {
   const { db, clock, userId } = context;
   const nowMs = clock.now();
@@ -98,7 +105,6 @@ export async function applyMutations(context, payload) {
 
   const results = await db.runTransaction(async (transaction) => {
     const documents = new DocumentBuffer(db, transaction);
-    documents.register('users', userId, await readActiveUser(transaction, context));
     const batch = { db, transaction, documents, userId, nowMs, storedTaskCounts: new Map() };
     return applyBatch(batch, mutations);
   });

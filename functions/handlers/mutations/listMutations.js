@@ -53,12 +53,14 @@ export async function deleteListTasks(db, list) {
     .select('revision')
     .get();
 
+  const commits = [];
   for (let offset = 0; offset < snapshots.length; offset += TASKS_PER_COMMIT) {
     const writeBatch = db.batch();
     for (const snapshot of snapshots.slice(offset, offset + TASKS_PER_COMMIT)) {
       const revisionFields = getRevisionFields(snapshot.data());
       writeBatch.update(snapshot.ref, { deletedAt: list.deletedAt, ...revisionFields });
     }
-    await writeBatch.commit();
+    commits.push(writeBatch.commit());
   }
+  await Promise.all(commits);
 }

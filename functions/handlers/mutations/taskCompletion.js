@@ -1,6 +1,6 @@
 import { appendMessage } from '../../domain/messages.js';
 import { createNextOccurrence, needsNextOccurrence } from '../../domain/repeats.js';
-import { getEffectiveDate, updateDailyStats } from './dailyStats.js';
+import { getEffectiveDate, readDailyStats, updateDailyStats } from './dailyStats.js';
 import { creditReward, debitReward } from './rewards.js';
 import { recordStreakDate } from './streaks.js';
 import { countDueTasks, isListFull } from './taskCounts.js';
@@ -42,8 +42,11 @@ export async function completeTask(batch, task, list) {
 
   // The same mutation can change `dueDate`, which the count must include.
   documents.write('tasks', task);
-  const dueCount = await countDueTasks(batch, doneDate);
-  await updateDailyStats(documents, user, doneDate, ({ doneCount }) => ({
+  const [dueCount, { doneCount }] = await Promise.all([
+    countDueTasks(batch, doneDate),
+    readDailyStats(documents, user, doneDate),
+  ]);
+  await updateDailyStats(documents, user, doneDate, () => ({
     doneCount: doneCount + 1,
     dueCount,
     dailyGoal: user.dailyGoal,

@@ -1,8 +1,8 @@
 import { MAX_SHARED_LIST_TASK_COUNT } from '../../domain/lists.js';
 
 /**
- * Counts the caller's live tasks whose fields equal `filter`. `runQuery` runs one aggregation per
- * filter and batch, and the batch's buffered writes are added to its result.
+ * Counts the caller's live tasks whose fields equal `filter`: the stored count, which `runQuery`
+ * fetches once per filter and batch, adjusted for the batch's buffered writes.
  */
 async function countLiveTasks({ db, documents, userId, storedTaskCounts }, filter, runQuery) {
   const conditions = Object.entries({ ...filter, deletedAt: null });

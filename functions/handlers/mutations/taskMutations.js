@@ -1,5 +1,7 @@
+import { deriveCopyId } from '../../domain/ids.js';
 import { REJECTION_CODES } from '../../domain/mutations.js';
 import { applyTaskChanges, createTaskDocument, MAX_STEP_COUNT } from '../../domain/tasks.js';
+import { copyTask } from '../safety/splitSharedList.js';
 import { resolveTaskConflicts } from './conflicts.js';
 import { MutationRejection } from './results.js';
 import { isAlreadyCreated, readLiveTarget, readTarget } from './targets.js';
@@ -78,11 +80,16 @@ export async function deleteTask(batch, { targetId }) {
   if (!task.deletedAt) batch.documents.write('tasks', { ...task, deletedAt: batch.nowMs });
 }
 
+/** A split copies only live tasks, so a task deleted before it has no private copy yet. */
+function copyTombstone(task, userId) {
+  return { ...copyTask(task, userId), id: deriveCopyId(task.id, userId), memberIds: [userId] };
+}
+
 export async function restoreTask(batch, { targetId }) {
   const task = await readTarget(batch, 'tasks', targetId);
   const list = await readLiveTarget(batch, 'lists', task.listId);
   if (!task.deletedAt) return;
-  if (list.id !== task.listId) throw new MutationRejection(REJECTION_CODES.deleted);
   await assertListCapacity(batch, list);
-  batch.documents.write('tasks', { ...task, deletedAt: null });
+  const tombstone = list.id === task.listId ? task : copyTombstone(task, batch.userId);
+  batch.documents.write('tasks', { ...tombstone, deletedAt: null });
 }

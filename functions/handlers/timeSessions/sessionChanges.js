@@ -19,24 +19,35 @@ export function selectChangeTime({ deviceTimestamp, editedAt, nowMs }) {
 }
 
 /** Like changeSessionState, but never dates a change before the previous one. */
-export function advanceSession(session, state, changedAt) {
+function advanceSession(session, state, changedAt) {
   const lastChangedAt = session[TIMESTAMP_FIELD_BY_STATE[session.state]];
   return changeSessionState(session, state, Math.max(changedAt, lastChangedAt));
 }
 
-/** Stops an open session, keeping its open state for an earlier change that syncs afterwards. */
+/** Returns `session` without its automatic stop, if it has one later than `timeMs`. */
+function revertLaterAutoStop(session, timeMs) {
+  if (!session.beforeAutoStop || session.endedAt <= timeMs) return session;
+  return { ...session, ...session.beforeAutoStop, endedAt: null, beforeAutoStop: null };
+}
+
+/** Stops a session, keeping its open state for an earlier change that syncs afterwards. */
 export function autoStopSession(session, stoppedAt) {
-  if (session.state === 'stopped') return session;
-  const { state, pausedAt, accumulatedSec } = session;
+  const openSession = revertLaterAutoStop(session, stoppedAt);
+  const { state, pausedAt, accumulatedSec } = openSession;
+  if (state === 'stopped') return session;
   return {
-    ...advanceSession(session, 'stopped', stoppedAt),
+    ...advanceSession(openSession, 'stopped', stoppedAt),
     beforeAutoStop: { state, pausedAt, accumulatedSec },
   };
 }
 
-/** Inverse of autoStopSession. */
-export function revertAutoStop(session) {
-  return { ...session, ...session.beforeAutoStop, endedAt: null, beforeAutoStop: null };
+/** A change dated before an automatic stop is inserted before it, and a stop replaces it. */
+export function applyStateChange(session, state, changedAt) {
+  const openSession = revertLaterAutoStop(session, changedAt);
+  const changedSession = advanceSession(openSession, state, changedAt);
+  return openSession === session
+    ? changedSession
+    : autoStopSession(changedSession, session.endedAt);
 }
 
 function getRecordedSec(session) {

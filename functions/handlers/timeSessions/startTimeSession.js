@@ -23,13 +23,16 @@ async function resolveMatchId({ documents, userId }, matchId) {
   return match.state === 'active' ? matchId : null;
 }
 
-/** Returns sessions of the caller that include the open ones and the first after `startedAt`. */
+/** Returns sessions of the caller that include the open ones and those adjacent to `startedAt`. */
 async function readCompetingSessions({ db, documents, userId }, startedAt) {
   const query = db.collection('timeSessions').where('userId', '==', userId);
   await Promise.all([
     documents.readQuery(query.where('state', 'in', OPEN_SESSION_STATES)),
     documents.readQuery(
       query.where('firstStartedAt', '>', startedAt).orderBy('firstStartedAt').limit(1),
+    ),
+    documents.readQuery(
+      query.where('firstStartedAt', '<=', startedAt).orderBy('firstStartedAt', 'desc').limit(1),
     ),
   ]);
   return documents

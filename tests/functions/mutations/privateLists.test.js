@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
+import { storeListTasks } from '../../support/matchFixtures';
 import { setUpTestServer } from '../../support/testServer';
-import { createTaskOwner, storeTasks } from './testDevice';
+import { createTaskOwner } from './testDevice';
 
 const server = setUpTestServer();
 
@@ -123,7 +124,7 @@ describe('deleteList', () => {
   }
 
   it('tombstones more tasks than one commit holds', async () => {
-    await storeTasks(server, listId, 500);
+    await storeListTasks(server, listId, Array(500).fill({}));
 
     await device.sendMutation('deleteList', listId);
 

@@ -1,5 +1,4 @@
 import { randomUUID } from 'node:crypto';
-import { createTaskDocument } from '@focus-buddy-do/functions/domain/tasks';
 import { applyMutations } from '../../../functions/handlers/mutations/applyMutations';
 
 /** Returns a device of the user in `context` that sends mutations to the handler. */
@@ -60,21 +59,4 @@ export async function createTaskOwner(server, { userFields, taskFields } = {}) {
     device.createMutation('createTask', taskId, { listId, title: 'Read ch. 3', ...taskFields }),
   ]);
   return { device, listId, taskId };
-}
-
-/** Stores `taskCount` open tasks in a list, bypassing the handler. */
-export async function storeTasks({ db, clock, readDocument }, listId, taskCount) {
-  const { ownerId, memberIds } = await readDocument(`lists/${listId}`);
-  const writeBatch = db.batch();
-  for (let index = 0; index < taskCount; index += 1) {
-    const task = createTaskDocument({
-      id: randomUUID(),
-      fields: { listId, title: `Task ${index}` },
-      createdBy: ownerId,
-      memberIds,
-      createdAt: clock.now(),
-    });
-    writeBatch.set(db.doc(`tasks/${task.id}`), task);
-  }
-  await writeBatch.commit();
 }

@@ -6,12 +6,12 @@ import { createSessionClient, readFocusTime } from './testSessions';
 const server = setUpTestServer();
 
 let device;
+let taskId;
 let session;
 
 beforeEach(async () => {
-  const owner = await createTaskOwner(server);
-  device = owner.device;
-  session = createSessionClient(device, owner.taskId);
+  ({ device, taskId } = await createTaskOwner(server));
+  session = createSessionClient(device, taskId);
   await session.sendStart('2027-01-12T12:00Z');
 });
 
@@ -87,6 +87,15 @@ describe('after the automatic stop', () => {
 
     expect(result).toMatchObject({ status: 'applied', document: { state: 'stopped' } });
     expect(await readFocusTime(device)).toEqual({ totalSec: 1500, dateSec: 1500 });
+  });
+
+  it('an earlier start of another session corrects the recorded time', async () => {
+    const nextSession = createSessionClient(device, taskId);
+
+    await nextSession.sendStart('2027-01-12T12:25Z');
+    await nextSession.sendState('stopped', '2027-01-12T12:30Z');
+
+    expect(await readFocusTime(device)).toEqual({ totalSec: 1800, dateSec: 1800 });
   });
 
   it('a correction reaches the original date after a timezone change', async () => {
