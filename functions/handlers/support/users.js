@@ -1,12 +1,15 @@
 import { createRefusalError } from './errors.js';
 
-/**
- * Reads the caller's user document in `transaction`. An ID token outlives its account by up to an
- * hour, so every callable uses this to refuse a deleted user.
- */
+/** An ID token outlives its account by up to an hour, so every callable makes this check. */
+export function assertAccountOpen({ id, deletedAt, disabledAt }) {
+  if (deletedAt) throw createRefusalError('accountDeleted', `User ${id} is deleted`);
+  if (disabledAt) throw createRefusalError('accountDisabled', `User ${id} is disabled`);
+}
+
+/** Reads the caller's user document in `transaction`, refusing a deleted or disabled user. */
 export async function readActiveUser(transaction, { db, userId }) {
   const user = (await transaction.get(db.doc(`users/${userId}`))).data();
   if (!user) throw createRefusalError('profileMissing', `User ${userId} has no profile`);
-  if (user.deletedAt) throw createRefusalError('accountDeleted', `User ${userId} is deleted`);
+  assertAccountOpen(user);
   return user;
 }
