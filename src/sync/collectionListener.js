@@ -1,0 +1,69 @@
+import { TOMBSTONE_RETENTION_MS } from '@focus-buddy-do/functions/domain/mutations';
+import { millisecondsInDay } from 'date-fns/constants';
+
+// `syncedAt` is assigned shortly before a commit, so commits can become visible out of order.
+const CURSOR_OVERLAP_MS = 30_000;
+const MAX_CURSOR_AGE_MS = TOMBSTONE_RETENTION_MS - millisecondsInDay;
+
+// The documents in the overlap are read again at every start. After a burst of changes, a
+// checkpoint restarts the listener once, which moves the cursor past them.
+const CHECKPOINT_DOCUMENT_COUNT = 5;
+const CHECKPOINT_DELAY_MS = CURSOR_OVERLAP_MS + 10_000;
+
+/** Keeps the cached `collection` equal to the server's result for `query`. */
+export function startCollectionListener(dependencies, { collection, query, onSnapshot }) {
+  const { backend, cache, registry, serverClock, updateCache } = dependencies;
+  const { isIncremental, ...fullQuery } = query;
+
+  async function runCheckpoint() {
+    if (await serverClock.synchronizeClock()) listener.restartListener();
+  }
+
+  function attachListener({ onConnected, onError }) {
+    const storedCursor = cache.getCursor(collection) ?? 0;
+    const isFullLoad = !isIncremental || serverClock.now() - storedCursor > MAX_CURSOR_AGE_MS;
+    const changedSince = ['syncedAt', '>', new Date(storedCursor - CURSOR_OVERLAP_MS)];
+    // A full load receives no expired tombstones, so it removes whatever it does not deliver.
+    const cachedDocuments = isFullLoad ? cache.listDocuments(collection) : [];
+    const unconfirmedIds = new Set(cachedDocuments.map(({ id }) => id));
+    // A server snapshot includes every commit from before the listener was attached.
+    let cursor = Math.max(storedCursor, serverClock.getLastReportedTime());
+    let deliveredCount = 0;
+    let checkpointTimeoutId;
+
+    function confirmSnapshot() {
+      updateCache(collection, { removedIds: [...unconfirmedIds] });
+      unconfirmedIds.clear();
+      cache.setCursor(collection, isIncremental ? cursor : 0);
+      onConnected();
+      if (isIncremental && deliveredCount >= CHECKPOINT_DOCUMENT_COUNT) {
+        clearTimeout(checkpointTimeoutId);
+        checkpointTimeoutId = setTimeout(runCheckpoint, CHECKPOINT_DELAY_MS);
+      }
+    }
+
+    function handleSnapshot({ changedDocuments, removedIds, isFromCache }) {
+      for (const { id, syncedAt = 0 } of changedDocuments) {
+        unconfirmedIds.delete(id);
+        cursor = Math.max(cursor, syncedAt);
+      }
+      deliveredCount += changedDocuments.length;
+      updateCache(collection, { changedDocuments, removedIds: isIncremental ? [] : removedIds });
+      if (!isFromCache) confirmSnapshot();
+      onSnapshot({ isFromCache });
+    }
+
+    const detachListener = backend.subscribeToQuery(
+      isFullLoad ? fullQuery : { ...fullQuery, where: [...fullQuery.where, changedSince] },
+      handleSnapshot,
+      onError,
+    );
+    return () => {
+      clearTimeout(checkpointTimeoutId);
+      detachListener();
+    };
+  }
+
+  const listener = registry.startListener(attachListener);
+  return listener;
+}

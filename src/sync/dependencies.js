@@ -1,0 +1,27 @@
+const CREATING_TYPES = new Set(['createList', 'createTask', 'restoreTask', 'startTimeSession']);
+
+function getCreatedId({ mutation, nextOccurrence }) {
+  return CREATING_TYPES.has(mutation.type) ? mutation.targetId : nextOccurrence?.id;
+}
+
+/**
+ * Splits `entries` into `blocked` and `unblocked`, both in queue order. An entry is blocked if
+ * `isBlocker` selects it or if it refers to a document that an earlier blocked entry creates.
+ */
+export function partitionEntries(entries, isBlocker) {
+  const missingIds = new Set();
+  const blocked = [];
+  const unblocked = [];
+  for (const entry of entries) {
+    const { targetId, fields } = entry.mutation;
+    const referencedIds = [targetId, fields.listId, fields.taskId];
+    if (isBlocker(entry) || referencedIds.some((id) => missingIds.has(id))) {
+      blocked.push(entry);
+      const createdId = getCreatedId(entry);
+      if (createdId) missingIds.add(createdId);
+    } else {
+      unblocked.push(entry);
+    }
+  }
+  return { blocked, unblocked };
+}
