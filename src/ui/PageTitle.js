@@ -1,0 +1,25 @@
+import { StyleSheet, View } from 'react-native';
+import { Text } from './Text';
+import { SPACING } from './theme';
+
+export function PageTitle({ title, subtitle, subtitleLeading }) {
+  return (
+    <View style={styles.container}>
+      <Text role="heading" variant="title" numberOfLines={3}>
+        {title}
+      </Text>
+      <View style={styles.subtitleLine}>
+        {subtitleLeading}
+        <Text variant="callout" color="textMuted" style={styles.subtitle}>
+          {subtitle}
+        </Text>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { gap: 2, paddingTop: 2, paddingBottom: SPACING.sm },
+  subtitleLine: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  subtitle: { flexShrink: 1 },
+});

@@ -1,0 +1,65 @@
+import { StyleSheet, View } from 'react-native';
+import { Icon } from './Icon';
+import { Text } from './Text';
+import { SPACING } from './theme';
+import { Touchable } from './Touchable';
+
+/** A row of a RowGroup. With `onPress` it is a button; `trailing` replaces its chevron. */
+export function Row({
+  icon,
+  label,
+  description,
+  value,
+  trailing,
+  isDestructive,
+  onPress,
+  ...props
+}) {
+  const chevron = onPress && <Icon name="chevronRight" size={18} color="textMuted" />;
+  const content = (
+    <>
+      {icon && <Icon name={icon} size={20} color={isDestructive ? 'danger' : 'primary'} />}
+      <View style={styles.labels}>
+        <Text variant="row" color={isDestructive ? 'danger' : 'text'}>
+          {label}
+        </Text>
+        {description && (
+          <Text variant="caption" color="textMuted">
+            {description}
+          </Text>
+        )}
+      </View>
+      {value && (
+        <Text color="textMuted" numberOfLines={1} style={styles.value}>
+          {value}
+        </Text>
+      )}
+      {trailing === undefined ? chevron : trailing}
+    </>
+  );
+  if (!onPress) return <View style={styles.row}>{content}</View>;
+  return (
+    <Touchable
+      label={value ? `${label}, ${value}` : label}
+      accessibilityHint={description}
+      onPress={onPress}
+      style={styles.row}
+      {...props}
+    >
+      {content}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    minHeight: 53,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.xs,
+  },
+  labels: { flex: 1, paddingVertical: SPACING.sm },
+  value: { maxWidth: '45%', marginRight: -SPACING.xs },
+});

@@ -1,0 +1,48 @@
+// `calendar` is the value of useCalendar(): `{today, isDayBeforeMonth, uses24HourClock}`.
+import {
+  getDayDifference,
+  parseCalendarDate,
+} from '@focus-buddy-do/functions/domain/calendarDates';
+import { format } from 'date-fns/format';
+
+const RELATIVE_DAY_NAMES = { '-1': 'Yesterday', 0: 'Today', 1: 'Tomorrow' };
+
+/** "15 Jan" or "Jan 15", with the year when it is not the current one. */
+export function formatShortDate(date, { today, isDayBeforeMonth }) {
+  const pattern = isDayBeforeMonth ? 'd MMM' : 'MMM d';
+  const isCurrentYear = date.slice(0, 4) === today.slice(0, 4);
+  return format(parseCalendarDate(date), isCurrentYear ? pattern : `${pattern} yyyy`);
+}
+
+/** "Fri 15 Jan" */
+export function formatWeekdayDate(date, calendar) {
+  return `${format(parseCalendarDate(date), 'EEE')} ${formatShortDate(date, calendar)}`;
+}
+
+/** "Tuesday, 12 January" */
+export function formatLongDate(date, { isDayBeforeMonth }) {
+  return format(parseCalendarDate(date), isDayBeforeMonth ? 'EEEE, d MMMM' : 'EEEE, MMMM d');
+}
+
+/** "Yesterday", "Today", "Tomorrow", a weekday within the next six days, or a short date. */
+export function formatRelativeDate(date, calendar) {
+  const dayOffset = getDayDifference(date, calendar.today);
+  if (dayOffset in RELATIVE_DAY_NAMES) return RELATIVE_DAY_NAMES[dayOffset];
+  if (dayOffset > 0 && dayOffset < 7) return format(parseCalendarDate(date), 'EEEE');
+  return formatShortDate(date, calendar);
+}
+
+/** "17:30" or "5:30 PM" for a Date or epoch milliseconds, in the device's timezone. */
+export function formatClockTime(time, { uses24HourClock }) {
+  return format(time, uses24HourClock ? 'HH:mm' : 'h:mm a');
+}
+
+/** Returns a Date whose time of day is `timeOfDay` (HH:mm), on a day with no clock change. */
+export function parseTimeOfDay(timeOfDay) {
+  return new Date(`2000-01-01T${timeOfDay}`);
+}
+
+/** Inverse of parseTimeOfDay. */
+export function formatTimeOfDay(date) {
+  return format(date, 'HH:mm');
+}

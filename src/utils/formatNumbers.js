@@ -1,0 +1,16 @@
+export function formatNumber(value) {
+  return value.toLocaleString('en-US');
+}
+
+/** formatCount(2, 'task') is "2 tasks". */
+export function formatCount(count, singularNoun) {
+  return `${formatNumber(count)} ${singularNoun}${count === 1 ? '' : 's'}`;
+}
+
+/** formatMinutes(95) is "1 h 35 min". */
+export function formatMinutes(totalMinutes) {
+  const hours = Math.floor(totalMinutes / 60);
+  const minutes = totalMinutes % 60;
+  if (hours === 0) return `${minutes} min`;
+  return minutes === 0 ? `${formatNumber(hours)} h` : `${formatNumber(hours)} h ${minutes} min`;
+}

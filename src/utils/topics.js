@@ -1,0 +1,8 @@
+export const TOPIC_ICONS = {
+  study: 'graduationCap',
+  work: 'briefcase',
+  coding: 'code',
+  writing: 'penLine',
+  fitness: 'dumbbell',
+  other: 'sparkles',
+};
