@@ -1,8 +1,12 @@
 const { LOCAL_ENVIRONMENT } = require('./dev/localEnvironment');
 
 // Applied here too, so that a bare `npx jest` cannot reach a real Firebase project.
-// EXPO_PUBLIC_USE_RN_FETCH leaves Node's fetch in place, through which screens reach the emulators.
-Object.assign(process.env, LOCAL_ENVIRONMENT, { EXPO_PUBLIC_USE_RN_FETCH: '1' });
+Object.assign(process.env, LOCAL_ENVIRONMENT, {
+  // Leaves Node's fetch in place, through which a rendered screen reaches the emulators.
+  EXPO_PUBLIC_USE_RN_FETCH: '1',
+  // tests/support/phoneSetup.js configures cleanup and React's act environment instead.
+  RNTL_SKIP_AUTO_CLEANUP: '1',
+});
 
 const modulePathIgnorePatterns = ['<rootDir>/.output/'];
 
@@ -50,7 +54,10 @@ function createPhoneProject(platform) {
     ],
     resolver: 'react-native-worklets/jest/resolver',
     setupFiles: ['react-native-gesture-handler/jestSetup'],
-    setupFilesAfterEnv: ['<rootDir>/tests/support/phoneSetup.js'],
+    setupFilesAfterEnv: [
+      '<rootDir>/tests/support/nativeModuleMocks.js',
+      '<rootDir>/tests/support/phoneSetup.js',
+    ],
     transform: {
       '\\.mjs$': ['babel-jest', { caller: { name: 'metro', bundler: 'jest', platform } }],
     },

@@ -1,4 +1,16 @@
 import { registerRootComponent } from 'expo';
-import { View } from 'react-native';
+import { App } from '../App';
+import { AccountChooser } from './AccountChooser';
+import { createDevServices } from './createDevServices';
+import { PhoneFrame } from './platformParts';
 
-registerRootComponent(View);
+const services = createDevServices();
+
+registerRootComponent(function DevApp() {
+  return (
+    <PhoneFrame>
+      <App services={services} />
+      <AccountChooser />
+    </PhoneFrame>
+  );
+});

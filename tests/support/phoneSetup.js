@@ -1,27 +1,27 @@
-// Replaces the native modules that jest-expo's presets do not cover.
+import { cleanup, configure } from '@testing-library/react-native';
 
-jest.mock('@react-native-async-storage/async-storage', () =>
-  require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
-);
-jest.mock('@react-native-community/netinfo', () =>
-  require('@react-native-community/netinfo/jest/netinfo-mock'),
-);
-jest.mock('react-native-keyboard-controller', () =>
-  require('react-native-keyboard-controller/jest'),
-);
-jest.mock(
-  'react-native-safe-area-context',
-  () => require('react-native-safe-area-context/jest/mock').default,
-);
-jest.mock('expo-crypto', () => ({
-  ...jest.requireActual('expo-crypto'),
-  randomUUID: require('node:crypto').randomUUID,
-}));
+// Live listeners update the screen at any time, so updates outside act() are expected.
+globalThis.IS_REACT_ACT_ENVIRONMENT = false;
 
-// FlashList 2.0.2's own jestSetup leaves FlashList undefined; only these measurements are needed.
-jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
-  ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
-  measureParentSize: () => ({ x: 0, y: 0, width: 390, height: 844 }),
-  measureFirstChildLayout: () => ({ x: 0, y: 0, width: 390, height: 844 }),
-  measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 64 }),
-}));
+// A query can wait for a cold function on a busy machine.
+configure({ asyncUtilTimeout: 30_000 });
+afterEach(cleanup);
+
+// A warning from React or a library fails the test that caused it.
+beforeEach(() => {
+  jest.spyOn(console, 'error').mockClear();
+  jest.spyOn(console, 'warn').mockClear();
+});
+afterEach(() => {
+  expect(console.error).not.toHaveBeenCalled();
+  expect(console.warn).not.toHaveBeenCalled();
+});
+
+// Firestore's transport leaves 45-second timers behind, which would keep Jest from exiting.
+const startTimeout = globalThis.setTimeout;
+const timeouts = [];
+globalThis.setTimeout = function startTrackedTimeout(...parameters) {
+  timeouts.push(startTimeout(...parameters));
+  return timeouts.at(-1);
+};
+afterAll(() => timeouts.forEach((timeout) => clearTimeout(timeout)));

@@ -1,0 +1,23 @@
+import { getServerContext } from '../../functions/runtime.js';
+import { publishCatalogue } from '../../scripts/posterCatalogue/publishCatalogue.mjs';
+import { SEEDED_ACCOUNTS } from '../testAccounts.mjs';
+import { JONAS_TASKS, MAYA_TASKS } from './sampleTasks.mjs';
+import { seedTaskHistory } from './seedTaskHistory.mjs';
+import { createSeedUser } from './seedUser.mjs';
+
+/** Fills empty emulators by running the real handlers, so the data obeys every server rule. */
+export async function seedEmulators() {
+  const serverContext = getServerContext();
+  const seededUsers = serverContext.db
+    .collection('users')
+    .where('googleSub', '==', SEEDED_ACCOUNTS.maya.sub);
+  if (!(await seededUsers.get()).empty) return;
+
+  const maya = await createSeedUser(SEEDED_ACCOUNTS.maya, ['study', 'coding']);
+  const jonas = await createSeedUser(SEEDED_ACCOUNTS.jonas, ['coding', 'writing']);
+  await Promise.all([
+    publishCatalogue(serverContext, 'posters'),
+    seedTaskHistory(maya, MAYA_TASKS),
+    seedTaskHistory(jonas, JONAS_TASKS),
+  ]);
+}

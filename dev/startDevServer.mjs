@@ -1,0 +1,21 @@
+// Runs inside runWithEmulators.mjs: seeds the emulators, then serves the dev entry.
+import { spawn } from 'node:child_process';
+import { HOST, PORTS } from './emulatorSettings.js';
+import { seedEmulators } from './seed/seedEmulators.mjs';
+
+const isLoopback = HOST === '127.0.0.1';
+
+await seedEmulators();
+
+console.log(`
+Focus Buddy Do is starting. Stop it with Ctrl+C.
+Open http://${isLoopback ? 'localhost' : HOST}:${PORTS.metro} and choose "Continue with Google" for the test accounts.
+`);
+
+const expoArguments = [
+  'start',
+  'dev',
+  isLoopback ? '--localhost' : '--lan',
+  `--port=${PORTS.metro}`,
+];
+spawn('expo', expoArguments, { stdio: 'inherit' }).on('exit', (exitCode) => process.exit(exitCode));

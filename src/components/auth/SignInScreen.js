@@ -1,0 +1,66 @@
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { useSessionActions } from '../../hooks/useSession';
+import { GoogleMark } from '../../ui/artwork/GoogleMark';
+import { Illustration } from '../../ui/artwork/Illustration';
+import { Banner } from '../../ui/Banner';
+import { Button } from '../../ui/Button';
+import { IconTile } from '../../ui/IconTile';
+import { Screen } from '../../ui/Screen';
+import { Text } from '../../ui/Text';
+import { SPACING } from '../../ui/theme';
+import { CommunityRulesLink } from '../common/CommunityRulesLink';
+
+const BENEFITS = [
+  { icon: 'listChecks', text: 'Plan your day in seconds' },
+  { icon: 'users', text: 'Focus with a buddy, live' },
+  { icon: 'image', text: 'Turn finished tasks into art' },
+];
+
+export function SignInScreen() {
+  const { runAction: startSignIn, isBusy, error } = useAsyncAction(useSessionActions().signIn);
+  const isShortScreen = useWindowDimensions().height < 700;
+  const footer = (
+    <>
+      {error && <Banner tone="danger" icon="circleAlert" message="Sign-in failed, try again" />}
+      <Button
+        label="Continue with Google"
+        leading={<GoogleMark />}
+        isBusy={isBusy}
+        onPress={startSignIn}
+      />
+      <CommunityRulesLink prefix="By continuing you accept the" />
+    </>
+  );
+
+  return (
+    <Screen isScrollable footer={footer} contentStyle={styles.content}>
+      <Illustration name="buddies" width={isShortScreen ? 170 : 296} />
+      <Text role="heading" variant="title" align="center" style={styles.title}>
+        Focus Buddy Do
+      </Text>
+      <Text color="textMuted" align="center">
+        Get things done, side by side.
+      </Text>
+      <View style={[styles.benefits, !isShortScreen && styles.spacedBenefits]}>
+        {BENEFITS.map(({ icon, text }) => (
+          <View key={icon} style={styles.benefit}>
+            <IconTile icon={icon} />
+            <Text variant="row" style={styles.benefitText}>
+              {text}
+            </Text>
+          </View>
+        ))}
+      </View>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { alignItems: 'center', justifyContent: 'center', gap: SPACING.xs },
+  title: { marginTop: SPACING.sm, fontSize: 34, lineHeight: 44 },
+  benefits: { gap: SPACING.md, marginTop: SPACING.md },
+  spacedBenefits: { marginTop: SPACING.xxl },
+  benefit: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  benefitText: { flexShrink: 1 },
+});

@@ -1,0 +1,59 @@
+import { StyleSheet, View } from 'react-native';
+import { useCalendar } from '../../hooks/useCalendar';
+import { useDailyGoal, useDailyGoalHaptic } from '../../hooks/useDailyGoal';
+import { Card } from '../../ui/Card';
+import { ProgressRing } from '../../ui/ProgressRing';
+import { Text } from '../../ui/Text';
+import { SPACING } from '../../ui/theme';
+import { formatLongDate } from '../../utils/formatDates';
+
+function getGoalText(doneCount, dailyGoal) {
+  const remainingCount = dailyGoal - doneCount;
+  if (remainingCount <= 0) return { headline: 'Goal reached', caption: 'Anything more is a bonus' };
+  if (doneCount === 0) return { headline: 'Start with one', caption: 'Any small task counts' };
+  return {
+    headline: `${remainingCount === 1 ? 'One' : remainingCount} more to go`,
+    caption: "to reach today's goal",
+  };
+}
+
+export function DailyGoalCard() {
+  useDailyGoalHaptic();
+  const calendar = useCalendar();
+  const { doneCount, dailyGoal } = useDailyGoal();
+  const { headline, caption } = getGoalText(doneCount, dailyGoal);
+  const ringText = `${doneCount}/${dailyGoal}`;
+
+  return (
+    <Card variant="hero" style={styles.card}>
+      <View accessible aria-label={`Daily goal: ${doneCount} of ${dailyGoal} done`}>
+        <ProgressRing progress={doneCount / dailyGoal} size={80} strokeWidth={9}>
+          <Text
+            variant={ringText.length > 4 ? 'callout' : 'heading'}
+            weight="extrabold"
+            color="onHero"
+            allowFontScaling={false}
+          >
+            {ringText}
+          </Text>
+        </ProgressRing>
+      </View>
+      <View style={styles.text}>
+        <Text variant="caption" color="onHeroMuted">
+          {formatLongDate(calendar.today, calendar)}
+        </Text>
+        <Text variant="heading" color="onHero">
+          {headline}
+        </Text>
+        <Text variant="callout" color="onHeroMuted">
+          {caption}
+        </Text>
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  text: { flex: 1, marginLeft: SPACING.xs },
+});

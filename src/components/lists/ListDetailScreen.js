@@ -1,0 +1,92 @@
+import { useMemo, useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { useListOrCopy } from '../../hooks/useLists';
+import { useListTasks } from '../../hooks/useTasks';
+import { Chip } from '../../ui/Chip';
+import { ChipGroup } from '../../ui/ChipGroup';
+import { EmptyState } from '../../ui/EmptyState';
+import { Screen } from '../../ui/Screen';
+import { ScreenHeader } from '../../ui/ScreenHeader';
+import { BlocksPill } from '../rewards/BlocksPill';
+import { SyncBanners } from '../sync/SyncBanners';
+import { AddTaskComposer } from '../tasks/AddTaskComposer';
+import { TaskList } from '../tasks/TaskList';
+import { LIST_FILTERS } from './listFilters';
+import { ListMenuButton } from './ListMenuButton';
+import { ListSummary } from './ListSummary';
+
+function ListContent({ list }) {
+  const [filter, setFilter] = useState(LIST_FILTERS.all);
+  const [addedTaskId, setAddedTaskId] = useState(null);
+  const listTasks = useListTasks(list.id);
+  const sections = useMemo(() => filter.getSections(listTasks), [filter, listTasks]);
+
+  const header = useMemo(
+    () => (
+      <>
+        <ListSummary list={list} />
+        <ChipGroup style={styles.filters}>
+          {Object.values(LIST_FILTERS).map((option) => (
+            <Chip
+              key={option.label}
+              label={option.label}
+              isSelected={option === filter}
+              onPress={() => setFilter(option)}
+            />
+          ))}
+        </ChipGroup>
+        <SyncBanners />
+      </>
+    ),
+    [list, filter],
+  );
+
+  function revealTask(taskId) {
+    if (filter === LIST_FILTERS.done) setFilter(LIST_FILTERS.all);
+    setAddedTaskId(taskId);
+  }
+
+  return (
+    <>
+      <TaskList
+        sections={sections}
+        header={header}
+        emptyState={filter.emptyState}
+        revealedTaskId={addedTaskId}
+      />
+      <AddTaskComposer
+        list={list}
+        draftKey={list.id}
+        defaultFields={filter.newTaskFields}
+        onAdded={revealTask}
+      />
+    </>
+  );
+}
+
+export function ListDetailScreen({ navigation, route }) {
+  const list = useListOrCopy(route.params.listId);
+  const header = (
+    <ScreenHeader onBack={navigation.goBack}>
+      <BlocksPill />
+      {list && <ListMenuButton list={list} />}
+    </ScreenHeader>
+  );
+  return (
+    <Screen header={header}>
+      {list ? (
+        <ListContent list={list} />
+      ) : (
+        <EmptyState
+          illustration="sleeping"
+          title="This list was deleted"
+          message="The Blocks you earned from it are still yours."
+        />
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  filters: { marginBottom: 10 },
+});

@@ -1,0 +1,92 @@
+import { useState } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+import { useListActions, useLists } from '../../hooks/useLists';
+import { useIsLoaded } from '../../hooks/useSync';
+import { Button } from '../../ui/Button';
+import { EmptyState } from '../../ui/EmptyState';
+import { Screen } from '../../ui/Screen';
+import { SectionHeader } from '../../ui/SectionHeader';
+import { SectionList } from '../../ui/SectionList';
+import { SkeletonRows } from '../../ui/SkeletonRows';
+import { TextButton } from '../../ui/TextButton';
+import { SPACING } from '../../ui/theme';
+import { TabHeader } from '../common/TabHeader';
+import { TimezoneOfferBanner } from '../profile/TimezoneOfferBanner';
+import { SyncBanners } from '../sync/SyncBanners';
+import { DailyGoalCard } from './DailyGoalCard';
+import { ListNameSheet } from './ListNameSheet';
+import { ListRow } from './ListRow';
+
+const renderList = (list) => <ListRow list={list} />;
+
+function NoListsContent({ onCreateList }) {
+  return (
+    <ScrollView contentContainerStyle={styles.emptyContent}>
+      <SyncBanners />
+      <EmptyState
+        title="No lists yet — create your first"
+        message="Every task you finish earns Blocks for your poster wall."
+      >
+        <Button label="New list" icon="plus" onPress={onCreateList} />
+      </EmptyState>
+    </ScrollView>
+  );
+}
+
+function IndexHeader({ onCreateList }) {
+  return (
+    <>
+      <SyncBanners />
+      <TimezoneOfferBanner />
+      <DailyGoalCard />
+      <SectionHeader
+        title="My lists"
+        action={<TextButton label="New list" icon="plus" onPress={onCreateList} />}
+      />
+    </>
+  );
+}
+
+export function ListIndexScreen({ navigation }) {
+  const { privateLists, sharedLists } = useLists();
+  const { createList } = useListActions();
+  const isEmpty = useIsLoaded('lists') && privateLists.length + sharedLists.length === 0;
+  const [isCreating, setIsCreating] = useState(false);
+  const startCreating = () => setIsCreating(true);
+
+  async function saveList(name) {
+    const listId = await createList(name);
+    setIsCreating(false);
+    navigation.navigate('ListDetail', { listId });
+  }
+
+  return (
+    <Screen header={<TabHeader title="To-Do" />}>
+      {isEmpty ? (
+        <NoListsContent onCreateList={startCreating} />
+      ) : (
+        <SectionList
+          sections={[
+            { id: 'private', items: privateLists },
+            { id: 'shared', title: 'Shared', items: sharedLists },
+          ]}
+          renderItem={renderList}
+          ListHeaderComponent={<IndexHeader onCreateList={startCreating} />}
+          ListEmptyComponent={SkeletonRows}
+        />
+      )}
+      {isCreating && (
+        <ListNameSheet
+          title="New list"
+          submitLabel="Create list"
+          onSubmit={saveList}
+          onClose={() => setIsCreating(false)}
+        />
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  emptyContent: { flexGrow: 1, paddingHorizontal: SPACING.gutter },
+});

@@ -1,0 +1,45 @@
+import { View } from 'react-native';
+import { useAvatarPicker } from '../../hooks/useAvatarPicker';
+import { Avatar } from '../../ui/Avatar';
+import { FieldError } from '../../ui/FieldError';
+import { Icon } from '../../ui/Icon';
+import { Text } from '../../ui/Text';
+import { TextButton } from '../../ui/TextButton';
+import { createThemedStyles, RADIUS, SPACING } from '../../ui/theme';
+import { Touchable } from '../../ui/Touchable';
+
+export function AvatarField({ person, onChange }) {
+  const styles = useStyles();
+  const { openPicker, isDenied, hasFailed } = useAvatarPicker(onChange);
+  return (
+    <View style={styles.field}>
+      <Touchable label={person.avatarUrl ? 'Change photo' : 'Add a photo'} onPress={openPicker}>
+        <Avatar person={person} isOwn size={104} />
+        <View style={styles.cameraBadge}>
+          <Icon name="camera" size={19} color="onPrimary" />
+        </View>
+      </Touchable>
+      {person.avatarUrl && <TextButton label="Remove photo" onPress={() => onChange(null)} />}
+      {isDenied && (
+        <Text role="alert" variant="caption" color="textMuted" align="center">
+          Photo access is off. You can allow it in system settings.
+        </Text>
+      )}
+      <FieldError message={hasFailed && "That photo couldn't be used. Try another one."} />
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  field: { alignItems: 'center', gap: SPACING.sm, marginVertical: SPACING.xl },
+  cameraBadge: {
+    position: 'absolute',
+    right: -8,
+    bottom: -4,
+    padding: 9,
+    borderRadius: RADIUS.pill,
+    borderWidth: 3,
+    borderColor: colors.background,
+    backgroundColor: colors.primary,
+  },
+}));

@@ -1,0 +1,14 @@
+import { useCurrentStreak } from '../../hooks/useProfile';
+import { Icon } from '../../ui/Icon';
+import { StatPill } from '../../ui/StatPill';
+import { formatCount } from '../../utils/formatNumbers';
+
+export function StreakPill() {
+  const streak = useCurrentStreak();
+  const isActive = streak > 0;
+  return (
+    <StatPill label={`Streak: ${formatCount(streak, 'day')}`} value={streak}>
+      <Icon name="flame" size={17} color={isActive ? 'flame' : 'textMuted'} isFilled={isActive} />
+    </StatPill>
+  );
+}

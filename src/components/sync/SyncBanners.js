@@ -1,0 +1,44 @@
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { useSaveFailure, useSyncActions } from '../../hooks/useSync';
+import { Banner } from '../../ui/Banner';
+import { SPACING } from '../../ui/theme';
+import { OfflineStrip } from './OfflineStrip';
+import { RejectedEditsSheet } from './RejectedEditsSheet';
+
+const SAVE_FAILED_MESSAGE = "Couldn't save. Your edit is safe here.";
+const STORAGE_FAILED_MESSAGE = "Couldn't save on this phone. Free up space and keep the app open.";
+
+function RetryBanner({ saveFailure }) {
+  const { retrySave } = useSyncActions();
+  const [isReviewing, setIsReviewing] = useState(false);
+  const retryAction = { label: 'Retry', onPress: retrySave };
+  const reviewAction = { label: 'Review', onPress: () => setIsReviewing(true) };
+  return (
+    <>
+      <Banner
+        tone="danger"
+        icon="circleAlert"
+        message={saveFailure === 'storage' ? STORAGE_FAILED_MESSAGE : SAVE_FAILED_MESSAGE}
+        actions={saveFailure === 'rejected' ? [reviewAction, retryAction] : [retryAction]}
+        style={styles.banner}
+      />
+      {isReviewing && <RejectedEditsSheet onClose={() => setIsReviewing(false)} />}
+    </>
+  );
+}
+
+/** The offline strip and the retry banner, each with a bottom margin. Usually renders nothing. */
+export function SyncBanners() {
+  const saveFailure = useSaveFailure();
+  return (
+    <>
+      <OfflineStrip style={styles.banner} />
+      {saveFailure && <RetryBanner key={saveFailure} saveFailure={saveFailure} />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: { marginBottom: SPACING.md },
+});

@@ -1,0 +1,45 @@
+import { useEffect, useEffectEvent } from 'react';
+import { useRowMoveAnimation } from '../../hooks/useRowMoveAnimation';
+import { useIsLoaded } from '../../hooks/useSync';
+import { EmptyState } from '../../ui/EmptyState';
+import { SectionList } from '../../ui/SectionList';
+import { SkeletonRows } from '../../ui/SkeletonRows';
+import { flattenSections } from '../../utils/flattenSections';
+import { TaskRow } from './TaskRow';
+
+const renderTaskRow = (task) => <TaskRow task={task} />;
+
+/**
+ * A SectionList of tasks. `emptyState` holds the props of EmptyState. When `revealedTaskId`
+ * changes, the list scrolls to that task unless it is already visible.
+ */
+export function TaskList({
+  sections,
+  header,
+  emptyState,
+  revealedTaskId,
+  renderTask = renderTaskRow,
+}) {
+  const listRef = useRowMoveAnimation();
+  const isLoaded = useIsLoaded('tasks');
+
+  const revealTask = useEffectEvent((taskId) => {
+    const index = flattenSections(sections).findLastIndex(({ id }) => id === taskId);
+    const { startIndex, endIndex } = listRef.current.computeVisibleIndices();
+    if (index === -1 || (index > startIndex && index < endIndex)) return;
+    listRef.current.scrollToIndex({ index, viewPosition: 0.7 });
+  });
+  useEffect(() => {
+    if (revealedTaskId) revealTask(revealedTaskId);
+  }, [revealedTaskId]);
+
+  return (
+    <SectionList
+      ref={listRef}
+      sections={sections}
+      renderItem={renderTask}
+      ListHeaderComponent={header}
+      ListEmptyComponent={isLoaded ? <EmptyState {...emptyState} /> : <SkeletonRows />}
+    />
+  );
+}

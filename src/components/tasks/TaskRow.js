@@ -1,0 +1,88 @@
+import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useUserId } from '../../hooks/useSession';
+import { useTaskDetails } from '../../hooks/useTaskDetails';
+import { useTaskActions } from '../../hooks/useTasks';
+import { Checkbox } from '../../ui/Checkbox';
+import { IconButton } from '../../ui/IconButton';
+import { RewardBadge } from '../../ui/RewardBadge';
+import { SwipeToDelete } from '../../ui/SwipeToDelete';
+import { Text } from '../../ui/Text';
+import { SPACING } from '../../ui/theme';
+import { Touchable } from '../../ui/Touchable';
+import { TaskDetails } from './TaskDetails';
+
+const ACCESSIBILITY_ACTIONS = [{ name: 'delete', label: 'Delete' }];
+
+function StarButton({ task }) {
+  const { updateTask } = useTaskActions();
+  return (
+    <IconButton
+      icon="star"
+      label={`${task.important ? 'Unstar' : 'Star'} ${task.title}`}
+      color={task.important ? 'reward' : 'borderStrong'}
+      isFilled={task.important}
+      onPress={() => updateTask(task.id, { important: !task.important })}
+    />
+  );
+}
+
+function EarnedReward({ task }) {
+  const isEarner = useUserId() === task.rewardedUserId;
+  return (
+    isEarner &&
+    task.rewardAmount > 0 && <RewardBadge amount={task.rewardAmount} style={styles.reward} />
+  );
+}
+
+/** `showsList` and `hidesDueDate` adapt the details line to views that span lists. */
+export const TaskRow = memo(function TaskRow({ task, showsList, hidesDueDate }) {
+  const navigation = useNavigation();
+  const { completeTask, reopenTask, deleteTask } = useTaskActions();
+  const details = useTaskDetails(task, { showsList, hidesDueDate });
+
+  return (
+    <SwipeToDelete itemId={task.id} onDelete={deleteTask}>
+      <View style={styles.row}>
+        <Checkbox
+          label={task.title}
+          isChecked={task.done}
+          onChange={(isDone) => (isDone ? completeTask(task.id) : reopenTask(task.id))}
+        />
+        <Touchable
+          label={[`Edit ${task.title}`, ...details.map(({ text }) => text)].join(', ')}
+          accessibilityActions={ACCESSIBILITY_ACTIONS}
+          onAccessibilityAction={() => deleteTask(task.id)}
+          onPress={() => navigation.navigate('TaskEdit', { taskId: task.id })}
+          style={styles.body}
+        >
+          <Text
+            variant="row"
+            color={task.done ? 'textMuted' : 'text'}
+            numberOfLines={2}
+            style={task.done && styles.doneTitle}
+          >
+            {task.title}
+          </Text>
+          <TaskDetails details={details} />
+        </Touchable>
+        {task.done ? <EarnedReward task={task} /> : <StarButton task={task} />}
+      </View>
+    </SwipeToDelete>
+  );
+});
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', paddingRight: SPACING.xs },
+  body: {
+    flex: 1,
+    minHeight: 64,
+    justifyContent: 'center',
+    gap: 2,
+    paddingVertical: 10,
+    paddingRight: SPACING.xs,
+  },
+  doneTitle: { textDecorationLine: 'line-through' },
+  reward: { marginRight: SPACING.md },
+});

@@ -1,0 +1,16 @@
+import { useCallback } from 'react';
+import { useDocumentStore } from '../stores/documentStore';
+import { setLocalValue } from '../stores/localValues';
+
+/** Like useState, for a per-account value that survives a restart. Undefined until it is set. */
+export function useLocalValue(key) {
+  const value = useDocumentStore((state) => state.localValues[key]?.value);
+  const setValue = useCallback((newValue) => setLocalValue(key, newValue), [key]);
+  return [value, setValue];
+}
+
+/** Like useState(''), for unsent text that survives leaving the screen. */
+export function useDraft(draftKey) {
+  const [text = '', setValue] = useLocalValue(`draft/${draftKey}`);
+  return [text, (newText) => setValue(newText === '' ? undefined : newText)];
+}

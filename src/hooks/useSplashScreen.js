@@ -1,0 +1,8 @@
+import { useEffect } from 'react';
+import { hideSplashScreen } from '../services/splashScreen';
+
+export function useHideSplashScreen() {
+  useEffect(() => {
+    hideSplashScreen();
+  }, []);
+}

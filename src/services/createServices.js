@@ -1,0 +1,24 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import DateTimePicker from '@react-native-community/datetimepicker';
+import { initializeApp } from 'firebase/app';
+import { getReactNativePersistence, initializeAuth } from 'firebase/auth';
+import { getFirestore } from 'firebase/firestore';
+import { getFunctions } from 'firebase/functions';
+import { getAppConfig } from '../config/appConfig';
+import { createAuthService } from './authService';
+import { createBackend } from './backend';
+import { requestGoogleIdToken } from './googleSignIn';
+import { createNetworkService } from './network';
+
+/** Returns the production value of App's `services` prop. */
+export function createServices() {
+  const app = initializeApp(getAppConfig().firebase);
+  const auth = initializeAuth(app, { persistence: getReactNativePersistence(AsyncStorage) });
+  return {
+    auth: createAuthService({ auth, requestGoogleIdToken }),
+    backend: createBackend({ firestore: getFirestore(app), functions: getFunctions(app) }),
+    DateTimePicker,
+    network: createNetworkService(),
+    storage: AsyncStorage,
+  };
+}

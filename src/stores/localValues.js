@@ -1,0 +1,13 @@
+// Per-account values that exist only on this device. They survive a restart; sign-out clears them.
+import { useDocumentStore } from './documentStore';
+import { cacheDocuments, getSyncEngine } from './runtime';
+
+export function getLocalValue(key) {
+  return useDocumentStore.getState().localValues[key]?.value;
+}
+
+/** A `value` of undefined removes the key. */
+export function setLocalValue(key, value) {
+  if (value === undefined) getSyncEngine().updateCache('localValues', { removedIds: [key] });
+  else cacheDocuments('localValues', [{ id: key, value }]);
+}

@@ -1,0 +1,18 @@
+import { create } from 'zustand';
+
+/** The status that the sync engine reports. */
+export const useSyncStatusStore = create(() => ({
+  pendingCount: 0,
+  // `{mutation, errorCode, target}` for each mutation that the server rejected.
+  rejectedEdits: [],
+  // The collections that have been downloaded at least once, in this run or an earlier one.
+  loadedCollections: [],
+  isDisconnected: false,
+  hasListenerError: false,
+  isSaveDelayed: false,
+  hasStorageError: false,
+}));
+
+export function selectIsOffline(status) {
+  return status.isDisconnected || status.hasListenerError;
+}

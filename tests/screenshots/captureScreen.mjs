@@ -1,0 +1,20 @@
+const OUTPUT_DIRECTORY = '.output/screenshots';
+const VIEWPORTS = { small: { width: 320, height: 568 }, regular: { width: 390, height: 844 } };
+
+// Animations are driven by JavaScript, so Playwright cannot detect their end.
+const ANIMATION_SETTLE_MS = 450;
+
+/** Saves the current screen as `<name>.<regular|small>.<light|dark>.png`. */
+export async function captureScreen(page, name) {
+  for (const [sizeName, viewport] of Object.entries(VIEWPORTS)) {
+    await page.setViewportSize(viewport);
+    await page.waitForTimeout(ANIMATION_SETTLE_MS);
+    for (const colorScheme of ['dark', 'light']) {
+      await page.emulateMedia({ colorScheme });
+      await page.evaluate(
+        () => new Promise((resolve) => requestAnimationFrame(() => setTimeout(resolve, 50))),
+      );
+      await page.screenshot({ path: `${OUTPUT_DIRECTORY}/${name}.${sizeName}.${colorScheme}.png` });
+    }
+  }
+}

@@ -1,0 +1,103 @@
+import { cleanup, render, screen, userEvent } from '@testing-library/react-native';
+import { deleteApp } from 'firebase/app';
+import { getReactNativePersistence } from 'firebase/auth';
+import { setLogLevel } from 'firebase/firestore';
+import { View } from 'react-native';
+import { App } from '../../App';
+import { connectToEmulators } from '../../dev/emulatorFirebase.mjs';
+import { createFakeIdToken } from '../../dev/testAccounts.mjs';
+import { createAuthService } from '../../src/services/authService';
+import { createBackend } from '../../src/services/backend';
+import { createMemoryStorage } from './memoryStorage';
+import { setServiceReachable } from './testNetwork';
+
+// Firestore logs every connection failure, and tests cause them on purpose.
+setLogLevel('silent');
+
+const FakeDateTimePicker = (props) => <View testID="date-time-picker" {...props} />;
+
+let activeDevice = null;
+afterEach(() => activeDevice?.closeApp());
+
+/**
+ * Returns a phone that runs the whole app against the emulators. Its storage outlives restarts.
+ * `device.googleAccount` is what Google's page returns; null cancels the sign-in.
+ */
+export function createTestDevice(googleAccount) {
+  const networkListeners = new Set();
+  const device = {
+    googleAccount,
+    storage: createMemoryStorage(),
+    services: null,
+    startApp,
+    closeApp,
+    restartApp,
+    setOnline,
+  };
+  let firebase = null;
+  let isOnline = true;
+
+  function createServices() {
+    const requestGoogleIdToken = async () =>
+      device.googleAccount && createFakeIdToken(device.googleAccount);
+    return {
+      auth: createAuthService({ auth: firebase.auth, requestGoogleIdToken }),
+      backend: createBackend(firebase),
+      storage: device.storage,
+      DateTimePicker: FakeDateTimePicker,
+      network: {
+        subscribeToChanges(listener) {
+          networkListeners.add(listener);
+          return () => networkListeners.delete(listener);
+        },
+      },
+    };
+  }
+
+  function setServicesReachable(isReachable) {
+    setServiceReachable('firestore', isReachable);
+    setServiceReachable('functions', isReachable);
+  }
+
+  function setOnline(newIsOnline) {
+    isOnline = newIsOnline;
+    setServicesReachable(isOnline);
+    networkListeners.forEach((listener) => listener());
+  }
+
+  function startApp() {
+    activeDevice = device;
+    setServicesReachable(isOnline);
+    firebase = connectToEmulators({
+      persistence: getReactNativePersistence(device.storage),
+      firestoreSettings: { useFetchStreams: true },
+    });
+    device.services = createServices();
+    render(<App services={device.services} />);
+  }
+
+  async function closeApp() {
+    activeDevice = null;
+    cleanup();
+    await deleteApp(firebase.app);
+    setServicesReachable(false);
+  }
+
+  async function restartApp() {
+    await closeApp();
+    startApp();
+  }
+
+  return device;
+}
+
+/** Starts the app on a new device and signs `testUser` in. Resolves on the To-Do tab. */
+export async function startSignedInApp(
+  testUser,
+  device = createTestDevice(testUser.googleAccount),
+) {
+  device.startApp();
+  await userEvent.press(await screen.findByRole('button', { name: 'Continue with Google' }));
+  await screen.findByRole('heading', { name: 'To-Do' });
+  return device;
+}

@@ -1,0 +1,24 @@
+import { fireEvent, screen, userEvent } from '@testing-library/react-native';
+
+export async function pressControl(role, name) {
+  await userEvent.press(await screen.findByRole(role, { name }));
+}
+
+export const pressButton = (name) => pressControl('button', name);
+export const toggleTask = (title) => pressControl('checkbox', title);
+
+const startsWith = (prefix) => new RegExp(`^${prefix.replace(/\W/g, '\\$&')}`);
+
+export const openTab = (title) => pressControl('tab', startsWith(title));
+export const openList = (listName) => pressButton(startsWith(`${listName},`));
+export const openTask = (title) => pressButton(startsWith(`Edit ${title}`));
+
+/** Replaces the text of the input labelled `label`. */
+export async function enterText(label, text) {
+  fireEvent.changeText(await screen.findByLabelText(label), text);
+}
+
+export async function addTask(text) {
+  await enterText(/^Add a task/, text);
+  await pressButton('Add task');
+}
