@@ -91,5 +91,7 @@ module.exports = defineConfig([
     files: ['*.config.js', '{dev,functions,scripts,tests}/**/*.{js,mjs}'],
     languageOptions: { globals: globals.node },
   },
+  // This file runs in Node, where process.env is not inlined.
+  { files: ['app.config.js'], rules: { 'expo/no-dynamic-env-var': 'off' } },
   { files: ['**/*.test.js', 'tests/**/*.js'], languageOptions: { globals: globals.jest } },
 ]);

@@ -1,0 +1,3 @@
+import { useDocumentStore } from '../stores/documentStore';
+
+export const useMatch = (matchId) => useDocumentStore((state) => state.matches[matchId]);
