@@ -1,16 +1,23 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { Appearance } from 'react-native';
 import { createAuthService } from '../src/services/authService';
 import { createBackend } from '../src/services/backend';
 import { chooseTestAccount } from './AccountChooser';
 import { connectToEmulators } from './emulatorFirebase.mjs';
 import { authPersistence, platformServices } from './platformParts';
+import { createPushFake } from './push-fake';
 
 /** Returns App's `services` prop, with the emulators and an account chooser in place of Google. */
 export function createDevServices() {
   const firebase = connectToEmulators({ persistence: authPersistence });
+  // Global, so that the developer console and the browser tests can control it.
+  globalThis.pushFake = createPushFake();
   return {
     auth: createAuthService({ auth: firebase.auth, requestGoogleIdToken: chooseTestAccount }),
     backend: createBackend(firebase),
+    push: globalThis.pushFake,
+    // react-native-web has no setColorScheme.
+    setColorScheme: (colorScheme) => Appearance.setColorScheme?.(colorScheme),
     storage: AsyncStorage,
     ...platformServices,
   };

@@ -4,11 +4,13 @@ import { initializeApp } from 'firebase/app';
 import { getReactNativePersistence, initializeAuth } from 'firebase/auth';
 import { getFirestore } from 'firebase/firestore';
 import { getFunctions } from 'firebase/functions';
+import { Appearance } from 'react-native';
 import { getAppConfig } from '../config/appConfig';
 import { createAuthService } from './authService';
 import { createBackend } from './backend';
 import { requestGoogleIdToken } from './googleSignIn';
 import { createNetworkService } from './network';
+import { createPushService } from './pushService';
 
 /** Returns the production value of App's `services` prop. */
 export function createServices() {
@@ -19,6 +21,8 @@ export function createServices() {
     backend: createBackend({ firestore: getFirestore(app), functions: getFunctions(app) }),
     DateTimePicker,
     network: createNetworkService(),
+    push: createPushService({ storage: AsyncStorage }),
+    setColorScheme: Appearance.setColorScheme,
     storage: AsyncStorage,
   };
 }

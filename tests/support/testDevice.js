@@ -2,9 +2,10 @@ import { cleanup, render, screen, userEvent } from '@testing-library/react-nativ
 import { deleteApp } from 'firebase/app';
 import { getReactNativePersistence } from 'firebase/auth';
 import { setLogLevel } from 'firebase/firestore';
-import { View } from 'react-native';
+import { AppState, View } from 'react-native';
 import { App } from '../../App';
 import { connectToEmulators } from '../../dev/emulatorFirebase.mjs';
+import { createPushFake } from '../../dev/push-fake';
 import { createFakeIdToken } from '../../dev/testAccounts.mjs';
 import { createAuthService } from '../../src/services/authService';
 import { createBackend } from '../../src/services/backend';
@@ -15,6 +16,18 @@ import { setServiceReachable } from './testNetwork';
 setLogLevel('silent');
 
 const FakeDateTimePicker = (props) => <View testID="date-time-picker" {...props} />;
+
+const appStateListeners = new Set();
+AppState.addEventListener = function addAppStateListener(eventName, listener) {
+  if (eventName === 'change') appStateListeners.add(listener);
+  return { remove: () => appStateListeners.delete(listener) };
+};
+
+/** `appState` is `active` or `background`. */
+function setAppState(appState) {
+  AppState.currentState = appState;
+  appStateListeners.forEach((listener) => listener(appState));
+}
 
 let activeDevice = null;
 afterEach(() => activeDevice?.closeApp());
@@ -28,11 +41,13 @@ export function createTestDevice(googleAccount) {
   const device = {
     googleAccount,
     storage: createMemoryStorage(),
+    push: createPushFake(),
     services: null,
     startApp,
     closeApp,
     restartApp,
     setOnline,
+    setAppState,
   };
   let firebase = null;
   let isOnline = true;
@@ -44,6 +59,8 @@ export function createTestDevice(googleAccount) {
       auth: createAuthService({ auth: firebase.auth, requestGoogleIdToken }),
       backend: createBackend(firebase),
       storage: device.storage,
+      push: device.push,
+      setColorScheme: jest.fn(),
       DateTimePicker: FakeDateTimePicker,
       network: {
         subscribeToChanges(listener) {
@@ -67,6 +84,7 @@ export function createTestDevice(googleAccount) {
 
   function startApp() {
     activeDevice = device;
+    AppState.currentState = 'active';
     setServicesReachable(isOnline);
     firebase = connectToEmulators({
       persistence: getReactNativePersistence(device.storage),
