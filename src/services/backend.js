@@ -3,6 +3,7 @@ import {
   deleteDoc,
   disableNetwork,
   doc,
+  documentId,
   enableNetwork,
   getDocsFromServer,
   limit,
@@ -11,6 +12,7 @@ import {
   query,
   serverTimestamp,
   setDoc,
+  startAfter,
   where,
 } from 'firebase/firestore';
 import { httpsCallable } from 'firebase/functions';
@@ -27,12 +29,18 @@ function readDocument(documentSnapshot) {
 
 /**
  * Returns the app's interface to Firestore and the callables. A query is described as
- * `{path, where?: [[field, operator, value]], orderBy?: [field, direction], limit?}`.
+ * `{path, where?: [[field, operator, value]], orderBy?: [field, direction], limit?, after?}`, where
+ * `after` is the last document of the previous page.
  */
 export function createBackend({ firestore, functions }) {
   function buildQuery(description) {
     const constraints = (description.where ?? []).map((filter) => where(...filter));
     if (description.orderBy) constraints.push(orderBy(...description.orderBy));
+    if (description.after) {
+      const [field, direction] = description.orderBy;
+      const { id, [field]: value } = description.after;
+      constraints.push(orderBy(documentId(), direction), startAfter(value, id));
+    }
     if (description.limit) constraints.push(limit(description.limit));
     return query(collection(firestore, description.path), ...constraints);
   }

@@ -60,7 +60,7 @@ export function SwipeToDelete({ itemId, onDelete, children }) {
           </Touchable>
         </View>
       )}
-      <GestureDetector gesture={swipeGesture}>
+      <GestureDetector gesture={swipeGesture} touchAction="pan-y">
         <Animated.View style={[styles.content, slideStyle]}>{children}</Animated.View>
       </GestureDetector>
     </View>

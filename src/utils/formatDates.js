@@ -46,3 +46,8 @@ export function parseTimeOfDay(timeOfDay) {
 export function formatTimeOfDay(date) {
   return format(date, 'HH:mm');
 }
+
+/** "T" for a Tuesday. */
+export function formatWeekdayInitial(date) {
+  return format(parseCalendarDate(date), 'EEEEE');
+}

@@ -1,0 +1,81 @@
+import { getLocalDate } from '@focus-buddy-do/functions/domain/timezones';
+import { StyleSheet, View } from 'react-native';
+import { useBlocksHistory } from '../../hooks/useBlocksHistory';
+import { useCalendar } from '../../hooks/useCalendar';
+import { useProfile } from '../../hooks/useProfile';
+import { useIsOffline } from '../../hooks/useSync';
+import { Banner } from '../../ui/Banner';
+import { EmptyState } from '../../ui/EmptyState';
+import { Screen } from '../../ui/Screen';
+import { ScreenHeader } from '../../ui/ScreenHeader';
+import { SectionList } from '../../ui/SectionList';
+import { SkeletonRows } from '../../ui/SkeletonRows';
+import { SPACING } from '../../ui/theme';
+import { formatRelativeDate } from '../../utils/formatDates';
+import { LedgerRow } from './LedgerRow';
+
+const renderEntry = (entry) => <LedgerRow entry={entry} />;
+
+function groupEntriesByDate(entries, timezone, calendar) {
+  const sections = [];
+  for (const entry of entries) {
+    const date = getLocalDate(entry.createdAt, timezone);
+    if (sections.at(-1)?.id !== date)
+      sections.push({ id: date, title: formatRelativeDate(date, calendar), items: [] });
+    sections.at(-1).items.push(entry);
+  }
+  return sections;
+}
+
+function NextPageStatus({ hasFailed, onRetry }) {
+  const isOffline = useIsOffline();
+  if (isOffline)
+    return (
+      <Banner
+        icon="wifiOff"
+        message="You're offline"
+        detail="Your history loads when you reconnect"
+      />
+    );
+  if (!hasFailed) return <SkeletonRows />;
+  return (
+    <Banner
+      tone="danger"
+      icon="circleAlert"
+      message="Couldn't load your history."
+      actions={[{ label: 'Retry', onPress: onRetry }]}
+    />
+  );
+}
+
+export function BlocksHistoryScreen({ navigation }) {
+  const calendar = useCalendar();
+  const { timezone } = useProfile();
+  const { entries, hasMore, hasFailed, loadNextPage } = useBlocksHistory();
+
+  return (
+    <Screen header={<ScreenHeader title="Blocks history" onBack={navigation.goBack} />}>
+      {entries.length === 0 && !hasMore ? (
+        <EmptyState
+          title="No Blocks yet"
+          message="Each task you finish earns 1 Block, or 2 if it's important."
+        />
+      ) : (
+        <SectionList
+          sections={groupEntriesByDate(entries, timezone, calendar)}
+          renderItem={renderEntry}
+          onEndReached={hasMore && !hasFailed ? loadNextPage : undefined}
+          ListFooterComponent={
+            <View style={styles.footer}>
+              {hasMore && <NextPageStatus hasFailed={hasFailed} onRetry={loadNextPage} />}
+            </View>
+          }
+        />
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  footer: { paddingVertical: SPACING.md },
+});

@@ -1,0 +1,57 @@
+import { StyleSheet, View } from 'react-native';
+import { BlockIcon } from '../../ui/artwork/BlockIcon';
+import { IconTile } from '../../ui/IconTile';
+import { Text } from '../../ui/Text';
+import { SPACING } from '../../ui/theme';
+
+const REASON_DETAILS = {
+  task_done: { icon: 'check', label: 'Task done' },
+  task_undone: {
+    icon: 'x',
+    label: 'Task unticked',
+    color: 'textMuted',
+    background: 'surfaceMuted',
+  },
+  tile_spent: {
+    icon: 'image',
+    label: 'Tile placed',
+    color: 'rewardText',
+    background: 'rewardSoft',
+  },
+};
+
+export function LedgerRow({ entry: { delta, reason, refTitle } }) {
+  const { label, ...tileProps } = REASON_DETAILS[reason];
+  const amount = delta > 0 ? `+${delta}` : `−${-delta}`;
+  return (
+    <View accessible aria-label={`${refTitle}, ${label}, ${amount}`} style={styles.row}>
+      <IconTile {...tileProps} />
+      <View style={styles.text}>
+        <Text variant="row" numberOfLines={1}>
+          {refTitle}
+        </Text>
+        <Text variant="caption" color="textMuted">
+          {label}
+        </Text>
+      </View>
+      <View style={styles.amount}>
+        <Text weight="bold" color={delta > 0 ? 'rewardText' : 'textMuted'}>
+          {amount}
+        </Text>
+        <BlockIcon size={16} isMuted={delta < 0} />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    paddingVertical: SPACING.md,
+    paddingHorizontal: SPACING.lg,
+  },
+  text: { flex: 1 },
+  amount: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
+});

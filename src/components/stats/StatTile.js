@@ -1,0 +1,30 @@
+import { StyleSheet, View } from 'react-native';
+import { BlockIcon } from '../../ui/artwork/BlockIcon';
+import { Card } from '../../ui/Card';
+import { Text } from '../../ui/Text';
+import { SPACING } from '../../ui/theme';
+import { formatNumber } from '../../utils/formatNumbers';
+
+export function StatTile({ label, value, isBlocks }) {
+  return (
+    <Card
+      accessible
+      aria-label={`${label}: ${formatNumber(value)}`}
+      isPadded={false}
+      style={styles.tile}
+    >
+      <View style={styles.value}>
+        {isBlocks && <BlockIcon />}
+        <Text variant="heading">{formatNumber(value)}</Text>
+      </View>
+      <Text variant="caption" color="textMuted">
+        {label}
+      </Text>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: { flexGrow: 1, padding: SPACING.md },
+  value: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+});

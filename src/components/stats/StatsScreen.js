@@ -1,0 +1,75 @@
+import { StyleSheet, View } from 'react-native';
+import { useProfile } from '../../hooks/useProfile';
+import { useStatistics } from '../../hooks/useStatistics';
+import { useIsLoaded } from '../../hooks/useSync';
+import { Row } from '../../ui/Row';
+import { RowGroup } from '../../ui/RowGroup';
+import { Screen } from '../../ui/Screen';
+import { Skeleton } from '../../ui/Skeleton';
+import { RADIUS } from '../../ui/theme';
+import { TabHeader } from '../common/TabHeader';
+import { OfflineStrip } from '../sync/OfflineStrip';
+import { CompletionCard } from './CompletionCard';
+import { FirstTaskCard } from './FirstTaskCard';
+import { FocusWeekCard } from './FocusWeekCard';
+import { StatTile } from './StatTile';
+import { StreakCard } from './StreakCard';
+
+function StatsContent({ navigation }) {
+  const { blocksBalance, blocksEarnedTotal, focusSecTotal, lastStreakDate } = useProfile();
+  const { streakDays, weekDays, completionPoints } = useStatistics();
+  const weekDoneCount = weekDays.reduce((sum, { doneCount }) => sum + doneCount, 0);
+
+  return (
+    <>
+      <StreakCard days={streakDays} />
+      <View style={styles.tiles}>
+        <StatTile label="Done today" value={completionPoints.at(-1).doneCount} />
+        <StatTile label="This week" value={weekDoneCount} />
+        <StatTile label="Focus minutes" value={Math.floor(focusSecTotal / 60)} />
+      </View>
+      {lastStreakDate === null ? (
+        <FirstTaskCard onPress={() => navigation.navigate('Todo')} />
+      ) : (
+        <CompletionCard points={completionPoints} />
+      )}
+      <View style={styles.tiles}>
+        <StatTile isBlocks label="Total Blocks earned" value={blocksEarnedTotal} />
+        <StatTile isBlocks label="Current balance" value={blocksBalance} />
+      </View>
+      <RowGroup>
+        <Row
+          icon="clock"
+          label="Blocks history"
+          onPress={() => navigation.navigate('BlocksHistory')}
+        />
+      </RowGroup>
+      <FocusWeekCard days={weekDays} />
+    </>
+  );
+}
+
+function StatsSkeleton() {
+  return (
+    <View accessible role="progressbar" aria-label="Loading" style={styles.content}>
+      <Skeleton height={156} radius={RADIUS.hero} />
+      <Skeleton height={72} />
+      <Skeleton height={210} />
+    </View>
+  );
+}
+
+export function StatsScreen({ navigation }) {
+  const isLoaded = useIsLoaded('dailyStats');
+  return (
+    <Screen isScrollable header={<TabHeader title="Stats" />} contentStyle={styles.content}>
+      <OfflineStrip />
+      {isLoaded ? <StatsContent navigation={navigation} /> : <StatsSkeleton />}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: 10 },
+  tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: 10 },
+});

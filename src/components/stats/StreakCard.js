@@ -1,0 +1,92 @@
+import { View } from 'react-native';
+import { useCalendar } from '../../hooks/useCalendar';
+import { useCurrentStreak, useProfile } from '../../hooks/useProfile';
+import { Card } from '../../ui/Card';
+import { Icon } from '../../ui/Icon';
+import { Text } from '../../ui/Text';
+import { createThemedStyles, SPACING } from '../../ui/theme';
+import { formatLongDate, formatWeekdayInitial } from '../../utils/formatDates';
+import { formatCount, formatNumber } from '../../utils/formatNumbers';
+
+function StreakDay({ date, countsForStreak }) {
+  const styles = useStyles();
+  const calendar = useCalendar();
+  const isToday = date === calendar.today;
+  const label = `${formatLongDate(date, calendar)}: ${countsForStreak ? 'counted' : 'not counted'}`;
+  return (
+    <View accessible aria-label={label} style={styles.day}>
+      <View
+        style={[styles.mark, isToday && styles.todayMark, countsForStreak && styles.countedMark]}
+      >
+        {countsForStreak && <Icon name="check" size={17} color="onReward" strokeWidth={2.5} />}
+      </View>
+      <Text
+        variant="caption"
+        weight={isToday ? 'extrabold' : 'medium'}
+        color={isToday ? 'onHero' : 'onHeroMuted'}
+      >
+        {formatWeekdayInitial(date)}
+      </Text>
+    </View>
+  );
+}
+
+export function StreakCard({ days }) {
+  const styles = useStyles();
+  const currentStreak = useCurrentStreak();
+  const { bestStreak } = useProfile();
+  const streakText = formatCount(currentStreak, 'day');
+
+  return (
+    <Card variant="hero" style={styles.card}>
+      <View style={styles.figures}>
+        <Icon name="flame" size={40} color="flame" isFilled={currentStreak > 0} />
+        <View accessible aria-label={`Current streak: ${streakText}`} style={styles.currentStreak}>
+          <Text variant="title" color="onHero">
+            {streakText}
+          </Text>
+          <Text variant="caption" color="onHeroMuted">
+            Current streak
+          </Text>
+        </View>
+        <View
+          accessible
+          aria-label={`Best streak: ${formatCount(bestStreak, 'day')}`}
+          style={styles.bestStreak}
+        >
+          <Text variant="heading" color="onHero" align="right">
+            {formatNumber(bestStreak)}
+          </Text>
+          <Text variant="caption" color="onHeroMuted" align="right">
+            Best streak
+          </Text>
+        </View>
+      </View>
+      <View style={styles.days}>
+        {days.map((day) => (
+          <StreakDay key={day.date} {...day} />
+        ))}
+      </View>
+    </Card>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  card: { gap: SPACING.md },
+  figures: { flexDirection: 'row', alignItems: 'center', gap: 10 },
+  currentStreak: { flex: 1 },
+  bestStreak: { maxWidth: '35%', alignSelf: 'flex-end' },
+  days: { flexDirection: 'row', justifyContent: 'space-between' },
+  day: { width: '12.5%', alignItems: 'center', gap: SPACING.xs },
+  mark: {
+    width: '100%',
+    maxWidth: 36,
+    aspectRatio: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: 12,
+    backgroundColor: colors.heroRaised,
+  },
+  todayMark: { borderWidth: 2, borderColor: colors.reward },
+  countedMark: { backgroundColor: colors.reward },
+}));

@@ -1,0 +1,37 @@
+import { getLocalDate } from '@focus-buddy-do/functions/domain/timezones';
+import { useIsFocused } from '@react-navigation/native';
+import { useTaskStore } from '../stores/taskStore';
+import { getCompletionPoints, getStreakDays, getWeekDays } from '../utils/statistics';
+import { useCalendar } from './useCalendar';
+import { useProfile } from './useProfile';
+import { useCollection } from './useSync';
+
+function countDueTasks(tasksById, date) {
+  let dueCount = 0;
+  for (const task of tasksById.values()) if (task.dueDate === date) dueCount += 1;
+  return dueCount;
+}
+
+export function useStatistics() {
+  const { today, weekStartsOn } = useCalendar();
+  const { createdAt, timezone, dailyGoal } = useProfile();
+  const statsByDate = useCollection('dailyStats');
+  // The count is a pass over every task, which an edit on another screen must not pay for.
+  const isFocused = useIsFocused();
+  const dueTodayCount = useTaskStore(({ tasksById }) =>
+    isFocused ? countDueTasks(tasksById, today) : (statsByDate[today]?.dueCount ?? 0),
+  );
+  const joinDate = getLocalDate(createdAt, timezone);
+
+  return {
+    streakDays: getStreakDays({ statsByDate, today }),
+    weekDays: getWeekDays({ statsByDate, today, weekStartsOn }),
+    completionPoints: getCompletionPoints({
+      statsByDate,
+      today,
+      joinDate,
+      dailyGoal,
+      dueTodayCount,
+    }),
+  };
+}

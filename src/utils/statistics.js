@@ -1,0 +1,60 @@
+// `statsByDate` maps a calendar date to its dailyStats document; a date without activity has none.
+import {
+  addCalendarDays,
+  formatCalendarDate,
+  parseCalendarDate,
+} from '@focus-buddy-do/functions/domain/calendarDates';
+import { startOfWeek } from 'date-fns/startOfWeek';
+
+export const CHART_DAY_COUNT = 30;
+const DAYS_PER_WEEK = 7;
+
+function listDates(firstDate, dayCount) {
+  return Array.from({ length: dayCount }, (_, index) => addCalendarDays(firstDate, index));
+}
+
+function listRecentDates(today, dayCount) {
+  return listDates(addCalendarDays(today, 1 - dayCount), dayCount);
+}
+
+/** Returns a ratio in [0, 1]. */
+export function getCompletionRate({ doneCount, dueCount, dailyGoal }) {
+  return Math.min(1, doneCount / Math.max(dailyGoal, dueCount));
+}
+
+/**
+ * Returns `{date, doneCount, dueCount, dailyGoal, rate}` for the last 30 dates from `joinDate` on.
+ * Past dates use their stored goal and due count; `today` uses `dailyGoal` and `dueTodayCount`.
+ */
+export function getCompletionPoints({ statsByDate, today, joinDate, dailyGoal, dueTodayCount }) {
+  const [firstDate] = [joinDate, today, ...Object.keys(statsByDate)].sort();
+  return listRecentDates(today, CHART_DAY_COUNT)
+    .filter((date) => date >= firstDate)
+    .map((date) => {
+      const stats = { doneCount: 0, dueCount: 0, dailyGoal, ...statsByDate[date] };
+      if (date === today) Object.assign(stats, { dailyGoal, dueCount: dueTodayCount });
+      return { ...stats, date, rate: getCompletionRate(stats) };
+    });
+}
+
+export function getAverageRate(points) {
+  return points.reduce((sum, { rate }) => sum + rate, 0) / points.length;
+}
+
+/** Returns `{date, countsForStreak}` for the seven dates that end with `today`. */
+export function getStreakDays({ statsByDate, today }) {
+  return listRecentDates(today, DAYS_PER_WEEK).map((date) => ({
+    date,
+    countsForStreak: statsByDate[date]?.countsForStreak ?? false,
+  }));
+}
+
+/** Returns `{date, doneCount, focusMinutes}` for the calendar week that contains `today`. */
+export function getWeekDays({ statsByDate, today, weekStartsOn }) {
+  const firstDate = formatCalendarDate(startOfWeek(parseCalendarDate(today), { weekStartsOn }));
+  return listDates(firstDate, DAYS_PER_WEEK).map((date) => ({
+    date,
+    doneCount: statsByDate[date]?.doneCount ?? 0,
+    focusMinutes: Math.floor((statsByDate[date]?.focusSec ?? 0) / 60),
+  }));
+}

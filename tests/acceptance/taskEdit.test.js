@@ -1,0 +1,133 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { Platform } from 'react-native';
+import { readDocument } from '../support/adminDatabase.mjs';
+import { startSignedInApp } from '../support/testDevice';
+import { createTestUser } from '../support/testUsers.mjs';
+import { enterText, openList, openTask, pressButton, pressControl } from '../support/userActions';
+
+let user;
+let task;
+let device;
+
+beforeEach(async () => {
+  user = await createTestUser();
+  const list = await user.createList('Biology');
+  task = await user.createTask({ listId: list.id, title: 'Read ch. 3' });
+  device = await startSignedInApp(user);
+  await openList('Biology');
+  await openTask('Read ch. 3');
+});
+
+async function pickDateTime(value) {
+  fireEvent(await screen.findByTestId('date-time-picker'), 'valueChange', {}, value);
+  if (Platform.OS === 'ios') await pressButton('Done');
+}
+
+function expectStoredTask(expectedFields) {
+  return waitFor(async () =>
+    expect(await readDocument(`tasks/${task.id}`)).toMatchObject(expectedFields),
+  );
+}
+
+it('shows the saved values after a restart', async () => {
+  await enterText('Title', 'Read ch. 4');
+  await pressButton('Pick a date');
+  await pickDateTime(new Date(2041, 0, 15));
+  await pressButton('Save');
+  await screen.findByRole('checkbox', { name: 'Read ch. 4' });
+
+  await device.restartApp();
+  await openList('Biology');
+
+  expect(
+    await screen.findByRole('button', { name: 'Edit Read ch. 4, 15 Jan 2041' }),
+  ).toBeOnTheScreen();
+});
+
+it('stores the optional fields', async () => {
+  await enterText('Notes', 'Pages 40 to 62');
+  await pressControl('switch', 'Important');
+  await pressButton('Estimate, None');
+  await enterText('Estimated minutes', '35');
+  await pressButton('Done');
+  await pressButton('Remind me, None');
+  await pickDateTime(new Date(2000, 0, 1, 17, 30));
+
+  await pressButton('Save');
+
+  await expectStoredTask({
+    notes: 'Pages 40 to 62',
+    important: true,
+    estimateMin: 35,
+    reminderTime: '17:30',
+  });
+});
+
+it('moves the task to another list', async () => {
+  const otherList = await user.createList('Home');
+  await pressButton('List, Biology');
+  await pressControl('radio', 'Home');
+
+  await pressButton('Save');
+
+  await expectStoredTask({ listId: otherList.id });
+});
+
+it('leaves a field that another device changed meanwhile', async () => {
+  await user.applyMutation('updateTask', task.id, { title: 'Renamed elsewhere' });
+  await enterText('Notes', 'My notes');
+
+  await pressButton('Save');
+
+  await expectStoredTask({ title: 'Renamed elsewhere', notes: 'My notes' });
+});
+
+it.each([
+  { label: 'Title', text: '  ', expectedMessage: "Title can't be empty" },
+  {
+    label: 'Notes',
+    text: 'n'.repeat(1001),
+    expectedMessage: 'Notes can have up to 1,000 characters',
+  },
+])('keeps invalid $label text under its message', async ({ label, text, expectedMessage }) => {
+  await enterText(label, text);
+
+  await pressButton('Save');
+
+  expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
+  expect(screen.getByLabelText(label)).toHaveProp('value', text);
+});
+
+it('names the range of an estimate', async () => {
+  await pressButton('Estimate, None');
+  await enterText('Estimated minutes', '601');
+
+  await pressButton('Done');
+
+  expect(await screen.findByText('Enter whole minutes from 1 to 600')).toBeOnTheScreen();
+});
+
+it('asks before closing a changed form', async () => {
+  await enterText('Title', 'Read ch. 4');
+
+  await pressButton('Close');
+
+  expect(await screen.findByRole('heading', { name: 'Discard your changes?' })).toBeOnTheScreen();
+});
+
+it('deletes the task after confirmation', async () => {
+  await pressButton('Delete task');
+
+  await pressButton('Delete');
+
+  await expectStoredTask({ deletedAt: expect.any(Number) });
+});
+
+it('saves the typed text as a new task when another device deleted this one', async () => {
+  await enterText('Title', 'Read ch. 4');
+  await user.applyMutation('deleteTask', task.id);
+
+  await pressButton('Save as new task');
+
+  expect(await screen.findByRole('checkbox', { name: 'Read ch. 4' })).toBeOnTheScreen();
+});
