@@ -1,0 +1,45 @@
+import { useState } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+import { Illustration } from '../../ui/artwork/Illustration';
+import { Text } from '../../ui/Text';
+import { SPACING } from '../../ui/theme';
+
+const MIN_HEIGHT_FOR_ILLUSTRATION = 380;
+
+/**
+ * An empty state for the message area. The timer panel and the keyboard can leave it little height,
+ * so it scrolls and omits the illustration before it hides its actions (`children`).
+ */
+export function ConversationNotice({ illustration, title, message, children }) {
+  const [height, setHeight] = useState(MIN_HEIGHT_FOR_ILLUSTRATION);
+  return (
+    <ScrollView
+      onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
+      keyboardShouldPersistTaps="handled"
+      style={styles.container}
+      contentContainerStyle={styles.content}
+    >
+      {height >= MIN_HEIGHT_FOR_ILLUSTRATION && <Illustration name={illustration} width={160} />}
+      <Text role="heading" variant="heading" align="center" style={styles.text}>
+        {title}
+      </Text>
+      <Text variant="callout" color="textMuted" align="center" style={styles.text}>
+        {message}
+      </Text>
+      {children}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { flex: 1 },
+  content: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.gutter,
+    paddingVertical: SPACING.md,
+  },
+  text: { maxWidth: '100%' },
+});

@@ -1,0 +1,3 @@
+import { useDraft } from './useLocalValue';
+
+export const useMessageDraft = (matchId) => useDraft(`message/${matchId}`);
