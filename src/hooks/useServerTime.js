@@ -1,14 +1,16 @@
 import { useEffect, useState } from 'react';
 import { getServerTime } from '../stores/runtime';
+import { startClockTicks } from '../utils/clockTicks';
 
-const TICK_INTERVAL_MS = 1000;
-
-/** Returns the estimated server time and re-renders every second. Use it in leaf components. */
-export function useServerTime() {
+/**
+ * Returns the estimated server time and, while `isTicking`, re-renders at each whole second after
+ * `originMs`. Use it in leaf components.
+ */
+export function useServerTime({ originMs = 0, isTicking = true } = {}) {
   const [nowMs, setNowMs] = useState(getServerTime);
   useEffect(() => {
-    const intervalId = setInterval(() => setNowMs(getServerTime()), TICK_INTERVAL_MS);
-    return () => clearInterval(intervalId);
-  }, []);
+    if (!isTicking) return undefined;
+    return startClockTicks({ getTime: getServerTime, originMs, onTick: setNowMs });
+  }, [originMs, isTicking]);
   return nowMs;
 }

@@ -1,4 +1,5 @@
 import { View } from 'react-native';
+import { TimerBar } from '../components/timer/TimerBar';
 import { BottomBar } from '../ui/BottomBar';
 import { CountBadge } from '../ui/CountBadge';
 import { Icon } from '../ui/Icon';
@@ -41,16 +42,19 @@ function TabButton({ options: { title, icon, useBadgeCount = useNoBadge }, isSel
 export function TabBar({ state, descriptors, navigation }) {
   const styles = useStyles();
   return (
-    <BottomBar role="tablist" style={styles.bar}>
-      {state.routes.map((route, index) => (
-        <TabButton
-          key={route.key}
-          options={descriptors[route.key].options}
-          isSelected={index === state.index}
-          onPress={() => navigation.navigate(route.name)}
-        />
-      ))}
-    </BottomBar>
+    <>
+      <TimerBar />
+      <BottomBar role="tablist" style={styles.bar}>
+        {state.routes.map((route, index) => (
+          <TabButton
+            key={route.key}
+            options={descriptors[route.key].options}
+            isSelected={index === state.index}
+            onPress={() => navigation.navigate(route.name)}
+          />
+        ))}
+      </BottomBar>
+    </>
   );
 }
 

@@ -1,5 +1,6 @@
 import { formatRelativeDate } from './formatDates';
 import { REPEAT_LABELS } from './repeatLabels';
+import { TIMER_STATE_LABELS } from './timerText';
 
 function getDueDateDetail({ dueDate }, calendar) {
   const detail = { key: 'dueDate', icon: 'calendar', text: formatRelativeDate(dueDate, calendar) };
@@ -8,18 +9,45 @@ function getDueDateDetail({ dueDate }, calendar) {
   return detail;
 }
 
-function getPlanningDetails(task, { calendar, hidesDueDate }) {
+/** Returns the items for the due date, estimate, steps and repeat rule. */
+export function getPlanningDetails(task, { calendar, hidesDueDate, hidesEstimate }) {
   const steps = Object.values(task.steps);
   const doneStepCount = steps.filter((step) => step.done).length;
   return [
     task.dueDate && !hidesDueDate && getDueDateDetail(task, calendar),
-    task.estimateMin && { key: 'estimate', icon: 'timer', text: `${task.estimateMin} min` },
+    task.estimateMin &&
+      !hidesEstimate && { key: 'estimate', icon: 'timer', text: `${task.estimateMin} min` },
     steps.length > 0 && {
       key: 'steps',
       icon: 'listChecks',
       text: `${doneStepCount}/${steps.length}`,
     },
     task.repeatRule && { key: 'repeat', icon: 'repeat', text: REPEAT_LABELS[task.repeatRule] },
+  ].filter(Boolean);
+}
+
+function getTimerDetails({ estimateMin }, { session, partner, partnerTimer }) {
+  function describeTimer(timer, subject) {
+    const isRunning = timer.state === 'running';
+    return {
+      icon: isRunning ? 'timer' : 'pause',
+      color: isRunning ? 'primary' : 'textMuted',
+      text: `${subject} ${TIMER_STATE_LABELS[timer.state]}`,
+    };
+  }
+  return [
+    session && {
+      ...describeTimer(session, 'You are'),
+      key: 'timer',
+      liveTime: { timer: session, estimateMin },
+    },
+    partner &&
+      partnerTimer && {
+        ...describeTimer(partnerTimer, `${partner.firstName} is`),
+        key: 'partnerTimer',
+        partner,
+        liveTime: { timer: partnerTimer },
+      },
   ];
 }
 
@@ -33,13 +61,19 @@ function getMemberDetails({ createdBy, doneBy }, partner) {
   return [describeAction('Added', createdBy), doneBy && describeAction('Done', doneBy)];
 }
 
-/** Returns `{key, text}` items, each with an `icon` and `color`, a `partner`, or `isOwn`. */
-export function getTaskDetails(task, { calendar, list, partner, showsList, hidesDueDate }) {
+/**
+ * Returns `{key, text}` items, each with an `icon` and `color`, a `partner`, or `isOwn`. An item
+ * with `liveTime` displays that timer, and its `text` is for screen readers.
+ */
+export function getTaskDetails(task, options) {
+  const { calendar, list, partner, session, showsList, hidesDueDate } = options;
+  const hidesEstimate = Boolean(session);
   const pendingText =
     task.done && !task.rewarded ? 'Pending · Blocks arrive after sync' : 'Pending';
   return [
     ...(partner && !showsList ? getMemberDetails(task, partner) : []),
-    ...(task.done ? [] : getPlanningDetails(task, { calendar, hidesDueDate })),
+    ...getTimerDetails(task, options),
+    ...(task.done ? [] : getPlanningDetails(task, { calendar, hidesDueDate, hidesEstimate })),
     showsList &&
       list && { key: 'list', icon: list.isShared ? 'users' : 'listTodo', text: list.name },
     task.isPending && { key: 'pending', icon: 'cloudUpload', text: pendingText },

@@ -1,11 +1,15 @@
-import { StyleSheet, View } from 'react-native';
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useCalendar } from '../../hooks/useCalendar';
 import { useDailyGoal, useDailyGoalHaptic } from '../../hooks/useDailyGoal';
 import { Card } from '../../ui/Card';
 import { ProgressRing } from '../../ui/ProgressRing';
 import { Text } from '../../ui/Text';
-import { SPACING } from '../../ui/theme';
+import { RADIUS, SPACING } from '../../ui/theme';
 import { formatLongDate } from '../../utils/formatDates';
+import { TimerIconButton } from '../timer/TimerIconButton';
+
+const MIN_REGULAR_WINDOW_WIDTH = 375;
 
 function getGoalText(doneCount, dailyGoal) {
   const remainingCount = dailyGoal - doneCount;
@@ -19,6 +23,8 @@ function getGoalText(doneCount, dailyGoal) {
 
 export function DailyGoalCard() {
   useDailyGoalHaptic();
+  const navigation = useNavigation();
+  const isNarrow = useWindowDimensions().width < MIN_REGULAR_WINDOW_WIDTH;
   const calendar = useCalendar();
   const { doneCount, dailyGoal } = useDailyGoal();
   const { headline, caption } = getGoalText(doneCount, dailyGoal);
@@ -27,9 +33,13 @@ export function DailyGoalCard() {
   return (
     <Card variant="hero" style={styles.card}>
       <View accessible aria-label={`Daily goal: ${doneCount} of ${dailyGoal} done`}>
-        <ProgressRing progress={doneCount / dailyGoal} size={80} strokeWidth={9}>
+        <ProgressRing
+          progress={doneCount / dailyGoal}
+          size={isNarrow ? 60 : 80}
+          strokeWidth={isNarrow ? 7 : 9}
+        >
           <Text
-            variant={ringText.length > 4 ? 'callout' : 'heading'}
+            variant={isNarrow || ringText.length > 4 ? 'callout' : 'heading'}
             weight="extrabold"
             color="onHero"
             allowFontScaling={false}
@@ -42,18 +52,25 @@ export function DailyGoalCard() {
         <Text variant="caption" color="onHeroMuted">
           {formatLongDate(calendar.today, calendar)}
         </Text>
-        <Text variant="heading" color="onHero">
+        <Text variant={isNarrow ? 'row' : 'heading'} weight="extrabold" color="onHero">
           {headline}
         </Text>
-        <Text variant="callout" color="onHeroMuted">
+        <Text variant={isNarrow ? 'caption' : 'callout'} color="onHeroMuted">
           {caption}
         </Text>
       </View>
+      <TimerIconButton
+        icon="play"
+        label="Focus on a task"
+        onPress={() => navigation.navigate('Focus')}
+        style={styles.playButton}
+      />
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
-  text: { flex: 1, marginLeft: SPACING.xs },
+  text: { flex: 1, marginLeft: SPACING.xs, marginRight: -SPACING.sm },
+  playButton: { borderRadius: RADIUS.pill },
 });

@@ -1,6 +1,7 @@
 import { useMemo, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useListOrCopy } from '../../hooks/useLists';
+import { usePartnerTimerListener } from '../../hooks/usePartnerTimer';
 import { useListTasks } from '../../hooks/useTasks';
 import { Chip } from '../../ui/Chip';
 import { ChipGroup } from '../../ui/ChipGroup';
@@ -11,6 +12,7 @@ import { BlocksPill } from '../rewards/BlocksPill';
 import { SyncBanners } from '../sync/SyncBanners';
 import { AddTaskComposer } from '../tasks/AddTaskComposer';
 import { TaskList } from '../tasks/TaskList';
+import { TimerBar } from '../timer/TimerBar';
 import { LIST_FILTERS } from './listFilters';
 import { ListMenuButton } from './ListMenuButton';
 import { ListSummary } from './ListSummary';
@@ -20,6 +22,7 @@ function ListContent({ list }) {
   const [addedTaskId, setAddedTaskId] = useState(null);
   const listTasks = useListTasks(list.id);
   const sections = useMemo(() => filter.getSections(listTasks), [filter, listTasks]);
+  usePartnerTimerListener(list.matchId);
 
   const header = useMemo(
     () => (
@@ -54,6 +57,7 @@ function ListContent({ list }) {
         emptyState={filter.emptyState}
         revealedTaskId={addedTaskId}
       />
+      <TimerBar />
       <AddTaskComposer
         list={list}
         draftKey={list.id}

@@ -1,8 +1,10 @@
-import { useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useForm } from '../../hooks/useForm';
 import { useSyncActions } from '../../hooks/useSync';
 import { useTaskActions, useTaskOrCopy } from '../../hooks/useTasks';
+import { useTimerActions } from '../../hooks/useTimer';
 import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
 import { ConfirmDialog } from '../../ui/ConfirmDialog';
@@ -27,24 +29,44 @@ const HEADER_PROPS = { title: 'Edit task', backIcon: 'x', backLabel: 'Close' };
 
 /** `task` becomes undefined if the task is deleted while the form is open. */
 function TaskForm({ initialValues, task, onClose }) {
+  const navigation = useNavigation();
   const { updateTask, deleteTask } = useTaskActions();
   const { saveAsNewTask } = useSyncActions();
+  const { startSession } = useTimerActions();
   const [isConfirmingDeletion, setIsConfirmingDeletion] = useState(false);
-  const [isFinished, setIsFinished] = useState(false);
+  // Where the finished form leads: `back` or `focus`.
+  const [destination, setDestination] = useState(null);
+  const isFinished = destination !== null;
   const isDeletedElsewhere = !task && !isFinished;
   const form = useForm({ initialValues, schema: taskFormSchema, onSubmit: saveTask });
   const changes = getTaskChanges(initialValues, form.values);
   const hasChanges = Object.keys(changes).length > 0;
 
+  // Navigating from an effect lets FormExitGuard release the screen first.
+  useEffect(() => {
+    if (destination === 'focus') navigation.replace('Focus');
+  }, [destination, navigation]);
+
+  /** `form.submitForm` resolves to this result, or to undefined if the values are invalid. */
   async function saveTask(values) {
     if (!task) await saveAsNewTask(removeBlankSteps(values));
     else if (hasChanges) await updateTask(task.id, changes);
-    setIsFinished(true);
+    return true;
+  }
+
+  async function saveAndClose() {
+    if (await form.submitForm()) setDestination('back');
+  }
+
+  async function saveAndFocus() {
+    if (!(await form.submitForm())) return;
+    startSession(task.id);
+    setDestination('focus');
   }
 
   function confirmDeletion() {
     setIsConfirmingDeletion(false);
-    setIsFinished(true);
+    setDestination('back');
     if (task) deleteTask(task.id);
   }
 
@@ -60,12 +82,19 @@ function TaskForm({ initialValues, task, onClose }) {
       )}
     </ScreenHeader>
   );
+  const isBusy = form.isSubmitting || isFinished;
   const footer = (
-    <Button
-      label={isDeletedElsewhere ? 'Save as new task' : 'Save'}
-      isBusy={form.isSubmitting || isFinished}
-      onPress={form.submitForm}
-    />
+    <View style={styles.buttons}>
+      {task && !task.done && (
+        <Button label="Focus" variant="soft" icon="play" disabled={isBusy} onPress={saveAndFocus} />
+      )}
+      <Button
+        label={isDeletedElsewhere ? 'Save as new task' : 'Save'}
+        isBusy={isBusy}
+        onPress={saveAndClose}
+        style={styles.saveButton}
+      />
+    </View>
   );
 
   return (
@@ -82,7 +111,7 @@ function TaskForm({ initialValues, task, onClose }) {
       <DueDateField form={form} />
       <TaskOptionsCard form={form} />
       <StepsField form={form} />
-      <FormExitGuard hasChanges={hasChanges} isFinished={isFinished} />
+      <FormExitGuard hasChanges={hasChanges && !isFinished} isFinished={destination === 'back'} />
       {isConfirmingDeletion && (
         <ConfirmDialog
           title="Delete this task?"
@@ -115,5 +144,7 @@ export function TaskEditScreen({ navigation, route }) {
 }
 
 const styles = StyleSheet.create({
+  buttons: { flexDirection: 'row', gap: SPACING.md },
+  saveButton: { flex: 1 },
   banner: { marginBottom: SPACING.md },
 });

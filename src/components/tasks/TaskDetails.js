@@ -4,6 +4,7 @@ import { Avatar } from '../../ui/Avatar';
 import { Icon } from '../../ui/Icon';
 import { Text } from '../../ui/Text';
 import { SPACING } from '../../ui/theme';
+import { TaskTime } from '../timer/TaskTime';
 
 const AVATAR_SIZE = 18;
 
@@ -16,19 +17,19 @@ export function TaskDetails({ details }) {
   if (details.length === 0) return null;
   return (
     <View style={styles.line}>
-      {details.map(({ key, text, icon, partner, isOwn, color = 'textMuted' }) => (
+      {details.map(({ key, text, icon, partner, isOwn, liveTime, color = 'textMuted' }) => (
         <View key={key} style={styles.detail}>
-          {icon && <Icon name={icon} size={14} color={color} />}
           {partner && <Avatar person={partner} size={AVATAR_SIZE} />}
           {isOwn && <OwnAvatar />}
+          {icon && <Icon name={icon} size={14} color={color} />}
           <Text
             variant="caption"
             weight={color === 'textMuted' ? 'medium' : 'bold'}
             color={color}
             numberOfLines={1}
-            style={styles.text}
+            style={[styles.text, liveTime && styles.liveTime]}
           >
-            {text}
+            {liveTime ? <TaskTime {...liveTime} /> : text}
           </Text>
         </View>
       ))}
@@ -40,4 +41,5 @@ const styles = StyleSheet.create({
   line: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 10, rowGap: 2 },
   detail: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
   text: { flexShrink: 1 },
+  liveTime: { fontVariant: ['tabular-nums'] },
 });

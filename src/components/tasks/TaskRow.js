@@ -36,8 +36,11 @@ function EarnedReward({ task }) {
   );
 }
 
-/** `showsList` and `hidesDueDate` adapt the details line to views that span lists. */
-export const TaskRow = memo(function TaskRow({ task, showsList, hidesDueDate }) {
+/**
+ * `showsList` and `hidesDueDate` adapt the details line to views that span lists. `snippet` is the
+ * excerpt that matched a search.
+ */
+export const TaskRow = memo(function TaskRow({ task, snippet, showsList, hidesDueDate }) {
   const navigation = useNavigation();
   const { completeTask, reopenTask, deleteTask } = useTaskActions();
   const details = useTaskDetails(task, { showsList, hidesDueDate });
@@ -51,7 +54,9 @@ export const TaskRow = memo(function TaskRow({ task, showsList, hidesDueDate }) 
           onChange={(isDone) => (isDone ? completeTask(task.id) : reopenTask(task.id))}
         />
         <Touchable
-          label={[`Edit ${task.title}`, ...details.map(({ text }) => text)].join(', ')}
+          label={[`Edit ${task.title}`, snippet, ...details.map(({ text }) => text)]
+            .filter(Boolean)
+            .join(', ')}
           accessibilityActions={ACCESSIBILITY_ACTIONS}
           onAccessibilityAction={() => deleteTask(task.id)}
           onPress={() => navigation.navigate('TaskEdit', { taskId: task.id })}
@@ -65,6 +70,11 @@ export const TaskRow = memo(function TaskRow({ task, showsList, hidesDueDate }) 
           >
             {task.title}
           </Text>
+          {snippet && (
+            <Text variant="caption" color="textMuted" numberOfLines={1}>
+              {snippet}
+            </Text>
+          )}
           <TaskDetails details={details} />
         </Touchable>
         {task.done ? <EarnedReward task={task} /> : <StarButton task={task} />}

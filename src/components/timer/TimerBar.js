@@ -1,0 +1,64 @@
+import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { StyleSheet } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
+import { useOpenSession, useSessionTask } from '../../hooks/useTimer';
+import { usePauseAction } from '../../hooks/useTimerControls';
+import { Card } from '../../ui/Card';
+import { RADIUS, SPACING } from '../../ui/theme';
+import { useRaisedToasts } from '../../ui/toastClearance';
+import { Touchable } from '../../ui/Touchable';
+import { getSessionTitle } from '../../utils/timerText';
+import { KeepScreenAwake } from './KeepScreenAwake';
+import { TimerCaption } from './TimerCaption';
+import { TimerDigits } from './TimerDigits';
+import { TimerIconButton } from './TimerIconButton';
+
+const BAR_HEIGHT = 56;
+
+function SessionBar({ session }) {
+  const navigation = useNavigation();
+  const title = getSessionTitle(useSessionTask(session));
+  const pauseAction = usePauseAction(session);
+  useRaisedToasts(useIsFocused() ? BAR_HEIGHT + SPACING.sm : 0);
+  return (
+    <Card variant="hero" isPadded={false} style={styles.bar}>
+      <Touchable
+        label={`Open Focus, ${title}`}
+        onPress={() => navigation.navigate('Focus')}
+        style={styles.summary}
+      >
+        <TimerDigits timer={session} fontSize={18} />
+        <TimerCaption>{session.state === 'paused' ? `Paused · ${title}` : title}</TimerCaption>
+      </Touchable>
+      <TimerIconButton {...pauseAction} label={`${pauseAction.label} timer`} />
+      <KeepScreenAwake session={session} />
+    </Card>
+  );
+}
+
+/** The open session above a screen's bottom bar. It is hidden while the keyboard needs the room. */
+export function TimerBar() {
+  const session = useOpenSession();
+  const isKeyboardOpen = useKeyboardState((keyboard) => keyboard.isVisible);
+  return session && !isKeyboardOpen ? <SessionBar session={session} /> : null;
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    marginHorizontal: 10,
+    marginBottom: SPACING.sm,
+    paddingRight: 6,
+    borderRadius: RADIUS.card,
+  },
+  summary: {
+    flex: 1,
+    height: BAR_HEIGHT,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    paddingLeft: SPACING.lg,
+    paddingRight: SPACING.sm,
+  },
+});

@@ -1,0 +1,1 @@
+export { useScreenWakeLock } from '../services/keepAwake';

@@ -1,0 +1,65 @@
+import { useState } from 'react';
+import { formatDuration, getSessionTitle } from '../utils/timerText';
+import { showToast } from '../utils/toasts';
+import { useOpenSession, useSessionTask, useTimerActions } from './useTimer';
+
+const READY_TIMER = { state: 'ready', accumulatedSec: 0 };
+
+/** Returns the `icon`, `label` and `onPress` of the button that pauses or resumes `session`. */
+export function usePauseAction(session) {
+  const { pauseSession, resumeSession } = useTimerActions();
+  return session?.state === 'running'
+    ? { icon: 'pause', label: 'Pause', onPress: pauseSession }
+    : { icon: 'play', label: 'Resume', onPress: resumeSession };
+}
+
+/**
+ * The state of a view that starts and stops the user's timer; TimerSheets displays its sheets.
+ * `onFinished` is called after a stop, once "Mark task done?" has been answered or is not needed.
+ */
+export function useTimerControls({ matchId, opensPicker = false, onFinished }) {
+  const { startSession, stopSession } = useTimerActions();
+  const session = useOpenSession();
+  const task = useSessionTask(session);
+  const pauseAction = usePauseAction(session);
+  const [isPicking, setIsPicking] = useState(opensPicker && !session);
+  const [stopSummary, setStopSummary] = useState(null);
+
+  function startTimer(taskId) {
+    setIsPicking(false);
+    startSession(taskId, matchId);
+  }
+
+  function stopTimer() {
+    const stoppedSession = stopSession();
+    if (!stoppedSession) return;
+    const elapsedSec = stoppedSession.accumulatedSec;
+    if (task && !task.done) {
+      setStopSummary({ task, elapsedSec });
+    } else {
+      showToast(`You focused for ${formatDuration(elapsedSec)}.`);
+      onFinished?.();
+    }
+  }
+
+  function closeStopSummary() {
+    setStopSummary(null);
+    onFinished?.();
+  }
+
+  return {
+    matchId,
+    session,
+    task,
+    timer: session ?? READY_TIMER,
+    title: session ? getSessionTitle(task) : 'Pick a task to start',
+    startAction: { icon: 'play', label: 'Start', onPress: () => setIsPicking(true) },
+    pauseAction,
+    stopAction: { icon: 'square', label: 'Stop', onPress: stopTimer },
+    isPicking,
+    startTimer,
+    closePicker: () => setIsPicking(false),
+    stopSummary,
+    closeStopSummary,
+  };
+}
