@@ -6,6 +6,7 @@ import { Screen } from '../../ui/Screen';
 import { ScreenHeader } from '../../ui/ScreenHeader';
 import { SPACING } from '../../ui/theme';
 import { OfflineStrip } from '../sync/OfflineStrip';
+import { TimerPanel } from '../timer/TimerPanel';
 import { ConversationHeader } from './ConversationHeader';
 import { MessageComposer } from './MessageComposer';
 import { MessageList } from './MessageList';
@@ -29,6 +30,7 @@ export function ConversationScreen({ navigation, route }) {
   const isActive = match.state === 'active';
   return (
     <Screen key={matchId} header={<ConversationHeader match={match} partner={partner} />}>
+      {isActive && <TimerPanel matchId={matchId} />}
       <MessageList match={match} partner={partner} />
       <BottomBar style={styles.bottomBar}>
         <OfflineStrip />
