@@ -2,8 +2,10 @@ import { getServerContext } from '../../functions/runtime.js';
 import { publishCatalogue } from '../../scripts/posterCatalogue/publishCatalogue.mjs';
 import { SEEDED_ACCOUNTS } from '../testAccounts.mjs';
 import { JONAS_TASKS, MAYA_TASKS } from './sampleTasks.mjs';
+import { seedConversations } from './seedConversations.mjs';
 import { seedTaskHistory } from './seedTaskHistory.mjs';
 import { createSeedUser } from './seedUser.mjs';
+import { seedWall } from './seedWall.mjs';
 
 /** Fills empty emulators by running the real handlers, so the data obeys every server rule. */
 export async function seedEmulators() {
@@ -20,4 +22,6 @@ export async function seedEmulators() {
     seedTaskHistory(maya, MAYA_TASKS),
     seedTaskHistory(jonas, JONAS_TASKS),
   ]);
+  await seedConversations({ maya, jonas });
+  await seedWall(maya);
 }
