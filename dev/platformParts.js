@@ -3,8 +3,10 @@ import DateTimePicker from '@react-native-community/datetimepicker';
 import { browserLocalPersistence, getReactNativePersistence } from 'firebase/auth';
 import { Fragment } from 'react';
 import { Platform } from 'react-native';
+import { fileService } from '../src/services/files';
 import { createNetworkService } from '../src/services/network';
 import { BrowserDateTimePicker } from './preview/BrowserDateTimePicker';
+import { browserFiles } from './preview/browserFiles';
 import { BrowserFrame } from './preview/BrowserFrame';
 import { browserNetwork } from './preview/browserNetwork';
 
@@ -12,7 +14,11 @@ function createBrowserParts() {
   return {
     PhoneFrame: BrowserFrame,
     authPersistence: browserLocalPersistence,
-    platformServices: { DateTimePicker: BrowserDateTimePicker, network: browserNetwork },
+    platformServices: {
+      DateTimePicker: BrowserDateTimePicker,
+      files: browserFiles,
+      network: browserNetwork,
+    },
   };
 }
 
@@ -20,7 +26,7 @@ function createPhoneParts() {
   return {
     PhoneFrame: Fragment,
     authPersistence: getReactNativePersistence(AsyncStorage),
-    platformServices: { DateTimePicker, network: createNetworkService() },
+    platformServices: { DateTimePicker, files: fileService, network: createNetworkService() },
   };
 }
 

@@ -12,7 +12,7 @@ import { useListTasks } from './useTasks';
 
 /**
  * The state of the add-task field. Without a `list`, the task goes to the default list.
- * `defaultFields` apply where the text sets nothing.
+ * `defaultFields` apply where the text sets nothing. `onAdded` receives the task's id and fields.
  */
 export function useQuickAdd({ list, draftKey, defaultFields, onAdded }) {
   const { today } = useCalendar();
@@ -46,8 +46,8 @@ export function useQuickAdd({ list, draftKey, defaultFields, onAdded }) {
     );
     changeText('');
     const { id: listId } = list ?? (await ensureDefaultList());
-    const taskId = await taskActions.createTask({ ...defaultFields, ...recognizedFields, listId });
-    onAdded?.(taskId);
+    const fields = { ...defaultFields, ...recognizedFields, listId };
+    onAdded(await taskActions.createTask(fields), fields);
   }
 
   const ignoreKind = (kind) => setIgnoredKinds([...ignoredKinds, kind]);

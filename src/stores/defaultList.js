@@ -3,6 +3,7 @@ import { useDocumentStore } from './documentStore';
 import { listActions } from './listActions';
 import { getLocalValue, setLocalValue } from './localValues';
 
+export const INBOX_LIST_NAME = 'Inbox';
 const LAST_USED_LIST_KEY = 'lastUsedListId';
 
 /** Returns the private list for a task added outside a list, or undefined if there is none. */
@@ -21,6 +22,7 @@ export function recordListUse(listId) {
 
 /** Resolves to the default list, after creating one named "Inbox" if there is none. */
 export async function ensureDefaultList() {
-  if (!selectDefaultList(useDocumentStore.getState())) await listActions.createList('Inbox');
+  if (!selectDefaultList(useDocumentStore.getState()))
+    await listActions.createList(INBOX_LIST_NAME);
   return selectDefaultList(useDocumentStore.getState());
 }

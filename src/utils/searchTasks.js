@@ -4,18 +4,10 @@ import { normalizeSearchText } from './normalizeSearchText';
 
 const MAX_SNIPPET_LENGTH = 80;
 const SNIPPET_LEADING_LENGTH = 20;
+const INDEXING_SLICE_SIZE = 500;
 
 // Task documents are immutable, so an entry is valid for as long as its key exists.
 const searchTextByTask = new WeakMap();
-
-function getSearchText(task) {
-  let searchText = searchTextByTask.get(task);
-  if (!searchText) {
-    searchText = { title: normalizeSearchText(task.title), details: null };
-    searchTextByTask.set(task, searchText);
-  }
-  return searchText;
-}
 
 function normalizeDetails({ notes, steps }) {
   let details = notes;
@@ -25,14 +17,39 @@ function normalizeDetails({ notes, steps }) {
   return normalizeSearchText(details);
 }
 
+function getSearchText(task) {
+  let searchText = searchTextByTask.get(task);
+  if (!searchText) {
+    searchText = { title: normalizeSearchText(task.title), details: normalizeDetails(task) };
+    searchTextByTask.set(task, searchText);
+  }
+  return searchText;
+}
+
+/**
+ * Normalizes the text of `tasks` ahead of the first query, yielding to the event loop between
+ * slices. Returns the stop function. searchTasks normalizes any task that is not indexed yet.
+ */
+export function startSearchIndexing(tasks) {
+  let timeoutId;
+  function scheduleSlice(startIndex) {
+    if (startIndex >= tasks.length) return;
+    timeoutId = setTimeout(() => {
+      const endIndex = startIndex + INDEXING_SLICE_SIZE;
+      tasks.slice(startIndex, endIndex).forEach(getSearchText);
+      scheduleSlice(endIndex);
+    });
+  }
+  scheduleSlice(0);
+  return () => clearTimeout(timeoutId);
+}
+
 /** Returns 'title' if the title alone has every word, 'details' if the task does, otherwise null. */
 function getMatchKind(task, words) {
   const searchText = getSearchText(task);
   let matchKind = 'title';
   for (const word of words) {
     if (searchText.title.includes(word)) continue;
-    // Deferred, because most titles match the first keystroke, which also fills the cache.
-    searchText.details ??= normalizeDetails(task);
     if (!searchText.details.includes(word)) return null;
     matchKind = 'details';
   }
@@ -44,20 +61,24 @@ function splitQuery(query) {
 }
 
 /**
- * Returns the tasks whose title, notes and steps together contain every word of `query`. Open tasks
- * precede done ones; within each, matches on the title alone come first. Ties keep their order.
+ * Returns, as `{open, done}`, the tasks whose title, notes and steps together contain every word of
+ * `query`. Matches on the title alone come first, and ties keep their order.
  */
 export function searchTasks(tasks, query) {
   const words = splitQuery(query);
-  if (words.length === 0) return [];
+  if (words.length === 0) return { open: [], done: [] };
 
   const openMatches = { title: [], details: [] };
   const doneMatches = { title: [], details: [] };
   for (const task of tasks) {
     const matchKind = getMatchKind(task, words);
-    if (matchKind) (task.done ? doneMatches : openMatches)[matchKind].push(task);
+    const matches = task.done && !task.isPositionHeld ? doneMatches : openMatches;
+    if (matchKind) matches[matchKind].push(task);
   }
-  return openMatches.title.concat(openMatches.details, doneMatches.title, doneMatches.details);
+  return {
+    open: openMatches.title.concat(openMatches.details),
+    done: doneMatches.title.concat(doneMatches.details),
+  };
 }
 
 /** Normalization changes lengths, so an index into normalized text is mapped back by character. */

@@ -1,5 +1,5 @@
 import { TASK_DEFAULTS } from '@focus-buddy-do/functions/domain/tasks';
-import { getSearchSnippet, searchTasks } from './searchTasks';
+import { getSearchSnippet, searchTasks, startSearchIndexing } from './searchTasks';
 
 function createTask(title, fields) {
   return { ...TASK_DEFAULTS, title, ...fields };
@@ -14,34 +14,69 @@ describe('searchTasks', () => {
   it.each(['CAFE', 'café', 'zoe', 'confirm', 'numbers  book terr', '(50%)'])(
     'finds a task by "%s"',
     (query) => {
-      expect(searchTasks([createTask('Laundry'), tripTask], query)).toEqual([tripTask]);
+      expect(searchTasks([createTask('Laundry'), tripTask], query).open).toEqual([tripTask]);
     },
   );
 
   it.each(['book flights', '.*', '', '  '])('finds nothing for "%s"', (query) => {
-    expect(searchTasks([tripTask], query)).toEqual([]);
+    expect(searchTasks([tripTask], query)).toEqual({ open: [], done: [] });
   });
 
-  it('orders by open before done, then title before details', () => {
-    const tasks = [
-      createTask('Done note', { done: true, notes: 'essay' }),
-      createTask('Done essay', { done: true }),
-      createTask('Open note', { notes: 'essay' }),
-      createTask('Open essay'),
-    ];
+  it('orders title matches before other matches', () => {
+    const tasks = [createTask('Note', { notes: 'essay' }), createTask('Essay')];
 
-    expect(searchTasks(tasks, 'essay').map((task) => task.title)).toEqual([
-      'Open essay',
-      'Open note',
-      'Done essay',
-      'Done note',
-    ]);
+    expect(searchTasks(tasks, 'essay').open.map((task) => task.title)).toEqual(['Essay', 'Note']);
+  });
+
+  it('separates done tasks', () => {
+    const task = createTask('Essay', { done: true });
+
+    expect(searchTasks([task], 'essay')).toEqual({ open: [], done: [task] });
+  });
+
+  it('keeps a completed task among the open ones while its position is held', () => {
+    const task = createTask('Essay', { done: true, isPositionHeld: true });
+
+    expect(searchTasks([task], 'essay')).toEqual({ open: [task], done: [] });
   });
 
   it('searches the new text of an edited task', () => {
     searchTasks([tripTask], 'cafe');
 
-    expect(searchTasks([{ ...tripTask, title: 'Book the pub' }], 'cafe')).toEqual([]);
+    expect(searchTasks([{ ...tripTask, title: 'Book the pub' }], 'cafe').open).toEqual([]);
+  });
+});
+
+describe('startSearchIndexing', () => {
+  const readTitle = jest.fn(() => 'Essay');
+  const createObservedTasks = (length) =>
+    Array.from({ length }, () => Object.defineProperty(createTask(), 'title', { get: readTitle }));
+
+  beforeEach(() => {
+    jest.useFakeTimers();
+    readTitle.mockClear();
+  });
+  afterEach(() => jest.useRealTimers());
+
+  it('leaves no text for the first query to normalize', () => {
+    const tasks = createObservedTasks(1200);
+    startSearchIndexing(tasks);
+    jest.runAllTimers();
+    readTitle.mockClear();
+
+    searchTasks(tasks, 'e');
+
+    expect(readTitle).not.toHaveBeenCalled();
+  });
+
+  it('can be stopped after one slice', () => {
+    const stopIndexing = startSearchIndexing(createObservedTasks(1200));
+    jest.runOnlyPendingTimers();
+
+    stopIndexing();
+    jest.runAllTimers();
+
+    expect(readTitle).toHaveBeenCalledTimes(500);
   });
 });
 

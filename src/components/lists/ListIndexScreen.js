@@ -11,6 +11,7 @@ import { SkeletonRows } from '../../ui/SkeletonRows';
 import { TextButton } from '../../ui/TextButton';
 import { SPACING } from '../../ui/theme';
 import { TabHeader } from '../common/TabHeader';
+import { PlanningTiles } from '../planning/PlanningTiles';
 import { TimezoneOfferBanner } from '../profile/TimezoneOfferBanner';
 import { SyncBanners } from '../sync/SyncBanners';
 import { DailyGoalCard } from './DailyGoalCard';
@@ -19,7 +20,7 @@ import { ListRow } from './ListRow';
 
 const renderList = (list) => <ListRow list={list} />;
 
-function NoListsContent({ onCreateList }) {
+function NoListsContent({ onCreateList, onImport }) {
   return (
     <ScrollView contentContainerStyle={styles.emptyContent}>
       <SyncBanners />
@@ -28,6 +29,7 @@ function NoListsContent({ onCreateList }) {
         message="Every task you finish earns Blocks for your poster wall."
       >
         <Button label="New list" icon="plus" onPress={onCreateList} />
+        <TextButton label="Import tasks" color="textMuted" onPress={onImport} />
       </EmptyState>
     </ScrollView>
   );
@@ -39,6 +41,7 @@ function IndexHeader({ onCreateList }) {
       <SyncBanners />
       <TimezoneOfferBanner />
       <DailyGoalCard />
+      <PlanningTiles />
       <SectionHeader
         title="My lists"
         action={<TextButton label="New list" icon="plus" onPress={onCreateList} />}
@@ -63,7 +66,10 @@ export function ListIndexScreen({ navigation }) {
   return (
     <Screen header={<TabHeader title="To-Do" />}>
       {isEmpty ? (
-        <NoListsContent onCreateList={startCreating} />
+        <NoListsContent
+          onCreateList={startCreating}
+          onImport={() => navigation.navigate('ImportExport')}
+        />
       ) : (
         <SectionList
           sections={[

@@ -11,14 +11,17 @@ const renderTaskRow = (task) => <TaskRow task={task} />;
 
 /**
  * A SectionList of tasks. `emptyState` holds the props of EmptyState. When `revealedTaskId`
- * changes, the list scrolls to that task unless it is already visible.
+ * changes, the list scrolls to that task unless it is already visible; when `scrollResetKey`
+ * changes, it scrolls to the top. Other props go to SectionList.
  */
 export function TaskList({
   sections,
   header,
   emptyState,
   revealedTaskId,
+  scrollResetKey,
   renderTask = renderTaskRow,
+  ...props
 }) {
   const listRef = useRowMoveAnimation();
   const isLoaded = useIsLoaded('tasks');
@@ -32,6 +35,9 @@ export function TaskList({
   useEffect(() => {
     if (revealedTaskId) revealTask(revealedTaskId);
   }, [revealedTaskId]);
+  useEffect(() => {
+    if (scrollResetKey) listRef.current.scrollToTop();
+  }, [listRef, scrollResetKey]);
 
   return (
     <SectionList
@@ -40,6 +46,7 @@ export function TaskList({
       renderItem={renderTask}
       ListHeaderComponent={header}
       ListEmptyComponent={isLoaded ? <EmptyState {...emptyState} /> : <SkeletonRows />}
+      {...props}
     />
   );
 }

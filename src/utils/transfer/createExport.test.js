@@ -1,3 +1,4 @@
+import { Buffer } from 'node:buffer';
 import { createListDocument } from '@focus-buddy-do/functions/domain/lists';
 import { createTaskDocument, newTaskSchema } from '@focus-buddy-do/functions/domain/tasks';
 import { createExport } from './createExport';
@@ -35,7 +36,7 @@ function createTask(fields, createdAt) {
 }
 
 function exportTasks(tasks) {
-  return createExport({ lists: LISTS, tasks, exportedAt: Date.UTC(2027, 0, 13) });
+  return createExport({ lists: LISTS, tasks, exportedAt: Date.UTC(2027, 0, 13) })[0].text;
 }
 
 function importJson(text) {
@@ -67,6 +68,43 @@ describe('createExport', () => {
     expect(exportTasks([{ ...createTask({ title: 'Essay' }, 1), deletedAt: 2 }])).not.toContain(
       'Essay',
     );
+  });
+});
+
+describe('an export above an import limit', () => {
+  function exportIdenticalTasks(length, fields) {
+    const tasks = Array.from({ length }, (_, index) => createTask(fields, index));
+    return createExport({ lists: LISTS, tasks, exportedAt: 0 });
+  }
+
+  it('continues a list in a second file after 10,000 tasks', () => {
+    const files = exportIdenticalTasks(10_001, { title: 'Essay' });
+
+    const listsByFile = files.map(({ text }) =>
+      importJson(text).lists.map(({ tasks, ...list }) => ({ ...list, taskCount: tasks.length })),
+    );
+
+    expect(listsByFile).toEqual([
+      [{ name: 'School 📚', splitId: LIST_ID, taskCount: 10_000 }],
+      [
+        { name: 'School 📚', splitId: LIST_ID, taskCount: 1 },
+        { name: 'Someday', taskCount: 0 },
+      ],
+    ]);
+  });
+
+  it('keeps each file within 10 MB of UTF-8', () => {
+    const files = exportIdenticalTasks(3600, { title: 'Essay', notes: '語'.repeat(1000) });
+
+    expect(files.map(({ text }) => Buffer.byteLength(text) <= 10_485_760)).toEqual([true, true]);
+  });
+
+  it('starts a second file after 1,000 lists', () => {
+    const lists = Array.from({ length: 1001 }, (_, index) => ({ ...LISTS[0], id: `${index}` }));
+
+    const files = createExport({ lists, tasks: [], exportedAt: 0 });
+
+    expect(files.map(({ text }) => importJson(text).lists.length)).toEqual([1000, 1]);
   });
 });
 

@@ -1,7 +1,8 @@
+import { uuidSchema } from '@focus-buddy-do/functions/domain/ids';
 import { taskChangesSchema } from '@focus-buddy-do/functions/domain/tasks';
 import { EXPORT_FORMAT, EXPORT_VERSION, EXPORTED_FIELD_NAMES } from './createExport';
 import { ImportError } from './ImportError';
-import { assertTaskCount } from './importLimits';
+import { assertTaskCount, countListTasks } from './importLimits';
 import { createTaskDraft, quoteText } from './taskDrafts';
 
 function createDamageError(cause) {
@@ -60,7 +61,7 @@ function parseJson(text) {
   }
 }
 
-/** Parses the output of createExport into `{draftLists, warnings}`. */
+/** Parses one file of createExport into `{draftLists, warnings}`. */
 export function parseExportJson(text) {
   const { format, version, lists } = parseJson(text) ?? {};
   if (format !== EXPORT_FORMAT) {
@@ -74,8 +75,12 @@ export function parseExportJson(text) {
   if (version !== EXPORT_VERSION) throw createDamageError("its version can't be read");
   if (!Array.isArray(lists)) throw createDamageError('its lists are missing');
   lists.forEach(assertValidList);
-  assertTaskCount(lists.reduce((taskCount, list) => taskCount + list.tasks.length, 0));
+  assertTaskCount(countListTasks(lists));
 
-  const draftLists = lists.map(({ name, tasks }) => ({ name, drafts: tasks.map(parseTask) }));
+  const draftLists = lists.map(({ name, splitId, tasks }) => ({
+    name,
+    splitId: uuidSchema.isValidSync(splitId, { strict: true }) ? splitId : undefined,
+    drafts: tasks.map(parseTask),
+  }));
   return { draftLists, warnings: [] };
 }

@@ -1,5 +1,5 @@
 import { ImportError } from './ImportError';
-import { assertImportSize, assertLineCount } from './importLimits';
+import { assertImportSize, assertLineCount, assertListCount } from './importLimits';
 import { parseExportJson } from './parseExportJson';
 import { parseTextLines } from './parseTextLines';
 import { parseTodoistCsv } from './parseTodoistCsv';
@@ -55,6 +55,7 @@ function parseImportText({ fileName, text: rawText, referenceDate }) {
   const text = rawText.replace(/^\uFEFF/, '').replace(/\r\n?/g, '\n');
   const { draftLists, warnings } = parseDraftLists({ fileName, text, referenceDate });
   if (draftLists.length === 0) throw new ImportError('There are no lists to import.');
+  assertListCount(draftLists.length);
 
   const results = draftLists.map(fitList);
   return {
@@ -65,8 +66,8 @@ function parseImportText({ fileName, text: rawText, referenceDate }) {
 
 /**
  * Parses a Todoist CSV file, this app's JSON export or lines of text into
- * `{lists: [{name, tasks}], warnings: [{taskTitle, message, omittedText?}]}`. Each task holds only
- * non-default fields and, with a `listId`, satisfies newTaskSchema. Throws ImportError.
+ * `{lists: [{name, tasks, splitId?}], warnings: [{taskTitle, message, omittedText?}]}`. Each task
+ * holds only non-default fields and, with a `listId`, satisfies newTaskSchema. Throws ImportError.
  */
 export function parseImportFile({ fileName, text, referenceDate }) {
   assertPlainText(text);

@@ -93,6 +93,7 @@ describe('parseImportFile', () => {
     ['large.txt', 'up to 10 MB', 'a'.repeat(MAX_IMPORT_BYTES + 1)],
     ['long.txt', 'up to 10,000 tasks', 'Milk\n'.repeat(10_001)],
     ['long.csv', 'up to 10,000 tasks', `TYPE,CONTENT\n${'task,Milk\n'.repeat(10_001)}`],
+    ['lists.txt', 'up to 1,000 lists', '# Shop\nMilk\n'.repeat(1001)],
     ['steps.txt', '250,000 lines', `Pack\n${'  Sock\n'.repeat(250_000)}`],
     ['empty.csv', 'is empty', ''],
     ['header.csv', 'no tasks', 'TYPE,CONTENT\n'],

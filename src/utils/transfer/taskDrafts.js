@@ -24,8 +24,8 @@ function joinLines(text) {
 }
 
 /** Returns the start of `text` in quotation marks, for a message. */
-export function quoteText(text) {
-  const [head, remainder] = splitText(joinLines(text), MAX_QUOTE_LENGTH);
+export function quoteText(text, maxLength = MAX_QUOTE_LENGTH) {
+  const [head, remainder] = splitText(joinLines(text), maxLength);
   return `“${head}${remainder ? '…' : ''}”`;
 }
 
@@ -94,7 +94,7 @@ function fitTask(draft) {
 }
 
 /** Converts `{name, drafts}` to `{list: {name, tasks}, warnings}`, within every length limit. */
-export function fitList({ name: fullName, drafts }) {
+export function fitList({ name: fullName, drafts, ...listFields }) {
   const [name, omittedText] = splitText(joinLines(fullName), MAX_LIST_NAME_LENGTH);
   const results = drafts.map(fitTask);
   const warnings = results.flatMap((result) => result.warnings);
@@ -102,5 +102,5 @@ export function fitList({ name: fullName, drafts }) {
     const message = `The list name ${quoteText(name)} is over ${MAX_LIST_NAME_LENGTH} characters, so ${quoteText(omittedText)} is left out.`;
     warnings.unshift({ ...createWarning(message), omittedText });
   }
-  return { list: { name, tasks: results.map((result) => result.fields) }, warnings };
+  return { list: { ...listFields, name, tasks: results.map((result) => result.fields) }, warnings };
 }

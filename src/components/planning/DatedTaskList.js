@@ -1,0 +1,40 @@
+import { useState } from 'react';
+import { useCalendar } from '../../hooks/useCalendar';
+import { formatWeekdayDate } from '../../utils/formatDates';
+import { showToast } from '../../utils/toasts';
+import { AddTaskComposer } from '../tasks/AddTaskComposer';
+import { TaskList } from '../tasks/TaskList';
+import { TaskRow } from '../tasks/TaskRow';
+import { DefaultListChip } from './DefaultListChip';
+
+/**
+ * A TaskList of the tasks of all lists whose due date satisfies `includesDate`, with a composer.
+ * Other props go to TaskList.
+ */
+export function DatedTaskList({ includesDate, defaultDueDate, placeholder, draftKey, ...props }) {
+  const calendar = useCalendar();
+  const [addedTaskId, setAddedTaskId] = useState(null);
+
+  function revealTask(taskId, { dueDate }) {
+    if (includesDate(dueDate)) setAddedTaskId(taskId);
+    else showToast(`Added for ${formatWeekdayDate(dueDate, calendar)}`);
+  }
+
+  // Every section but Overdue names its date in its title.
+  const renderTask = (task) => (
+    <TaskRow showsList task={task} hidesDueDate={task.dueDate >= calendar.today} />
+  );
+
+  return (
+    <>
+      <TaskList renderTask={renderTask} revealedTaskId={addedTaskId} {...props} />
+      <AddTaskComposer
+        placeholder={placeholder}
+        draftKey={draftKey}
+        defaultFields={{ dueDate: defaultDueDate }}
+        leadingChip={<DefaultListChip />}
+        onAdded={revealTask}
+      />
+    </>
+  );
+}

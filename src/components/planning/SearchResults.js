@@ -1,0 +1,44 @@
+import { memo } from 'react';
+import { useTaskOrCopy } from '../../hooks/useTasks';
+import { useTaskSearch } from '../../hooks/useTaskSearch';
+import { formatNumber } from '../../utils/formatNumbers';
+import { getSearchSnippet } from '../../utils/searchTasks';
+import { SyncBanners } from '../sync/SyncBanners';
+import { TaskList } from '../tasks/TaskList';
+import { TaskRow } from '../tasks/TaskRow';
+
+// Both states are compact, so that they fit above the keyboard.
+const NO_QUERY_STATE = {
+  isCompact: true,
+  title: 'Find any task',
+  message: 'Search the titles, notes and steps of all your lists.',
+};
+
+const NO_MATCHES_STATE = {
+  isCompact: true,
+  illustration: 'sleeping',
+  title: 'No matching tasks',
+  message: 'Check the spelling, or try fewer words.',
+};
+
+function SearchResultRow({ taskId, query }) {
+  const task = useTaskOrCopy(taskId);
+  return task && <TaskRow showsList task={task} snippet={getSearchSnippet(task, query)} />;
+}
+
+export const SearchResults = memo(function SearchResults({ query }) {
+  const { open, done } = useTaskSearch(query);
+  return (
+    <TaskList
+      sections={[
+        { id: 'open', title: `Open · ${formatNumber(open.length)}`, items: open },
+        { id: 'done', title: `Done · ${formatNumber(done.length)}`, items: done },
+      ]}
+      header={SyncBanners}
+      emptyState={query === '' ? NO_QUERY_STATE : NO_MATCHES_STATE}
+      renderTask={(task) => <SearchResultRow taskId={task.id} query={query} />}
+      scrollResetKey={query}
+      keyboardDismissMode="on-drag"
+    />
+  );
+});
