@@ -1,4 +1,4 @@
 import { useCalendarStore } from '../stores/calendarStore';
 
-/** Returns `{today, deviceTimezone, weekStartsOn, isDayBeforeMonth, uses24HourClock}`. */
+/** Returns `{today, deviceToday, deviceTimezone, weekStartsOn, isDayBeforeMonth, uses24HourClock}`. */
 export const useCalendar = () => useCalendarStore();

@@ -9,7 +9,12 @@ import { getProfile, useDocumentStore } from './documentStore';
 function readCalendar() {
   const { timezone: deviceTimezone, ...formats } = readDeviceLocale();
   const timezone = getProfile()?.timezone ?? deviceTimezone;
-  return { ...formats, deviceTimezone, today: getLocalDate(Date.now(), timezone) };
+  return {
+    ...formats,
+    deviceTimezone,
+    deviceToday: getLocalDate(Date.now(), deviceTimezone),
+    today: getLocalDate(Date.now(), timezone),
+  };
 }
 
 /** `today` is the date in the profile's timezone; the other fields are the device's settings. */

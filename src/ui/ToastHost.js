@@ -5,6 +5,7 @@ import { hideToast } from '../utils/toasts';
 import { Text } from './Text';
 import { TextButton } from './TextButton';
 import { createThemedStyles, RADIUS, SPACING } from './theme';
+import { useToastClearance } from './toastClearance';
 import { useBottomPadding } from './useBottomPadding';
 
 // Clears the tab bar, a composer or a footer button.
@@ -37,6 +38,7 @@ const toastConfig = {
 /** Displays the messages of showToast. */
 export function ToastHost() {
   const { paddingBottom } = useBottomPadding();
+  const clearance = useToastClearance();
   // The library avoids the keyboard only on iOS, and an edge-to-edge Android window is not resized.
   const keyboardHeight = useKeyboardState(({ isVisible, height }) => (isVisible ? height : 0));
   return (
@@ -45,7 +47,7 @@ export function ToastHost() {
       type="message"
       position="bottom"
       avoidKeyboard={false}
-      bottomOffset={Math.max(paddingBottom, keyboardHeight) + BOTTOM_BAR_HEIGHT}
+      bottomOffset={Math.max(paddingBottom, keyboardHeight) + BOTTOM_BAR_HEIGHT + clearance}
     />
   );
 }

@@ -4,7 +4,7 @@ export const getButton = (page, name) => page.getByRole('button', { name, exact:
 export const getTextbox = (page, name) => page.getByRole('textbox', { name, exact: true });
 
 export async function openTab(page, title) {
-  await page.getByRole('tab', { name: title }).click();
+  await page.getByRole('tab', { name: new RegExp(`^${title}`) }).click();
 }
 
 export async function openList(page, listName) {

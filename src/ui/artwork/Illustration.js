@@ -1,5 +1,6 @@
 import Svg, { Circle, Ellipse, G, Path, Rect } from 'react-native-svg';
 import { Mascot } from './Mascot';
+import { PosterScene } from './PosterScene';
 
 const VIEW_WIDTH = 280;
 const VIEW_HEIGHT = 204;
@@ -31,6 +32,7 @@ const SCENES = {
       <Path d={SPARKLE_PATH} transform="translate(86 54)" fill="#E8A94A" />
     </G>
   ),
+  poster: <PosterScene />,
   sleeping: (
     <G>
       <Mascot color="amber" face="sleeping" transform="translate(78 80) rotate(-5) scale(1.12)" />
@@ -44,7 +46,7 @@ const SCENES = {
   ),
 };
 
-/** `name` is `buddies`, `checklist` or `sleeping`. */
+/** `name` is a key of SCENES. */
 export function Illustration({ name, width }) {
   const height = (width * VIEW_HEIGHT) / VIEW_WIDTH;
   return (
