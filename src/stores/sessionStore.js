@@ -1,5 +1,7 @@
+import { DELETE_CONFIRMATION } from '@focus-buddy-do/functions/domain/accounts';
 import { create } from 'zustand';
 import { subscribeToResume } from '../services/appState';
+import { getErrorCode } from '../utils/callableErrors';
 import { hideToast } from '../utils/toasts';
 import {
   closeAccountData,
@@ -7,16 +9,29 @@ import {
   openAccountData,
   reconnectAccountData,
   removeStoredCache,
+  removeStoredQueue,
 } from './accountData';
-import { getServices, getSyncEngine } from './runtime';
+import { getProfile, selectProfile, useDocumentStore } from './documentStore';
+import { enqueuePushOperation } from './notificationStore';
+import { claimRetainedQueue, retainQueue } from './retainedQueues';
+import { callFunction, getServices, getSyncEngine } from './runtime';
 import { useSyncStatusStore } from './syncStatusStore';
 
 const ACCOUNT_KEY = 'account';
 
-/** `account` is `{userId, googleSub, displayName}`, or null when signed out. */
-export const useSessionStore = create(() => ({ isStarting: true, account: null, error: null }));
+/**
+ * `account` is `{userId, googleSub, displayName}`, or null when signed out. `signOutReason` is
+ * `requested`, `deleted`, `disabled` or `expired` from the start of a sign-out to the next sign-in.
+ */
+export const useSessionStore = create(() => ({
+  isStarting: true,
+  account: null,
+  signOutReason: null,
+  error: null,
+}));
 
 let lastTransition = Promise.resolve();
+let deletionRequest = null;
 
 /** Runs session changes one at a time, so that two accounts' data never overlap. */
 function scheduleTransition(runTransition) {
@@ -38,20 +53,29 @@ async function openStoredAccount() {
   if (storedAccount) await openAccount(JSON.parse(storedAccount));
 }
 
-// The mutation queue stays in storage for this account's next sign-in.
-async function forgetAccount({ userId }) {
-  useSessionStore.setState({ account: null });
+// Firebase Auth gives no reason when it ends a session, and it also does so after a server error.
+// An `expired` session therefore keeps its queue; only a confirmed deletion removes it.
+async function forgetAccount(account) {
+  const signOutReason = useSessionStore.getState().signOutReason ?? 'expired';
+  const { pendingCount } = useSyncStatusStore.getState();
+  useSessionStore.setState({ account: null, signOutReason });
   hideToast();
   await closeAccountData();
-  await removeStoredCache(userId);
+  await enqueuePushOperation((push) => push.clearNotifications());
+  if (signOutReason === 'deleted') await removeStoredQueue(account.userId);
+  else if (pendingCount > 0) await retainQueue(account);
+  await removeStoredCache(account.userId);
   await getServices().storage.removeItem(ACCOUNT_KEY);
 }
 
 async function switchAccount(account) {
-  const previousAccount = useSessionStore.getState().account;
+  const { account: previousAccount, signOutReason } = useSessionStore.getState();
+  // Firebase Auth can report its restored user after that user has been signed out.
+  if (account && signOutReason) return;
   if (previousAccount?.userId !== account?.userId) {
     if (previousAccount) await forgetAccount(previousAccount);
     if (account) {
+      await claimRetainedQueue(account);
       await getServices().storage.setItem(ACCOUNT_KEY, JSON.stringify(account));
       await openAccount(account);
     }
@@ -60,23 +84,67 @@ async function switchAccount(account) {
   if (account) connectAccountData();
 }
 
+/** Signs `account` out, unless that has already begun. Resolves once the device is cleared. */
+function closeAccount(account, signOutReason) {
+  const session = useSessionStore.getState();
+  if (session.account !== account || session.signOutReason) return lastTransition;
+  useSessionStore.setState({ signOutReason });
+  return scheduleTransition(async () => {
+    await switchAccount(null);
+    await getServices().auth.signOut();
+  });
+}
+
+// Deletion clears `googleSub`, which removes the user document from the device's query.
+function handleProfileChange(profile, previousProfile) {
+  const { account } = useSessionStore.getState();
+  if (!account) return;
+  if (profile?.disabledAt) closeAccount(account, 'disabled');
+  else if (previousProfile && !profile) closeAccount(account, 'deleted');
+}
+
+// An account whose deletion failed part-way can still sign in, and looks like one without a profile.
+async function resumeInterruptedDeletion() {
+  const { account } = useSessionStore.getState();
+  try {
+    await callFunction('getServerTime');
+  } catch (error) {
+    const isSameAccount = useSessionStore.getState().account === account;
+    if (!isSameAccount || getErrorCode(error) !== 'accountDeleted') return;
+    // If this attempt fails too, the scheduled function completes the deletion.
+    await deleteAccount().catch(() => closeAccount(account, 'deleted'));
+  }
+}
+
+const retryFailures = () => getSyncEngine()?.retryFailures();
+const isProfileLoaded = (status) => status.loadedCollections.includes('users');
+
+function handleSyncStatusChange(status, previousStatus) {
+  if (previousStatus.isDisconnected && !status.isDisconnected) retryFailures();
+  const hasJustLoaded = isProfileLoaded(status) && !isProfileLoaded(previousStatus);
+  if (hasJustLoaded && useSessionStore.getState().account && !getProfile()) {
+    resumeInterruptedDeletion();
+  }
+}
+
+// `account` is cleared first, so that emptying the stores is not taken for a deletion.
 async function endSession() {
-  await closeAccountData();
   useSessionStore.setState(useSessionStore.getInitialState());
+  await closeAccountData();
 }
 
 /** Follows the signed-in account and the network. Returns the stop function. */
 export function startSession() {
   const { auth, network } = getServices();
-  const retryFailures = () => getSyncEngine()?.retryFailures();
   scheduleTransition(openStoredAccount);
   const unsubscribeFunctions = [
     auth.subscribeToAccount((account) => scheduleTransition(() => switchAccount(account))),
     network.subscribeToChanges(reconnectAccountData),
     subscribeToResume(retryFailures),
-    useSyncStatusStore.subscribe((status, previousStatus) => {
-      if (previousStatus.isDisconnected && !status.isDisconnected) retryFailures();
-    }),
+    useSyncStatusStore.subscribe(handleSyncStatusChange),
+    useDocumentStore.subscribe((state, previousState) =>
+      handleProfileChange(selectProfile(state), selectProfile(previousState)),
+    ),
   ];
   return () => {
     unsubscribeFunctions.forEach((unsubscribe) => unsubscribe());
@@ -85,15 +153,28 @@ export function startSession() {
   };
 }
 
-/** Resolves to false if the user cancels. */
-export function signIn() {
-  return getServices().auth.signInWithGoogle();
+export async function signIn() {
+  // The listener can report a deletion before the server has deleted the Auth user.
+  await Promise.allSettled([deletionRequest, lastTransition]);
+  useSessionStore.setState({ signOutReason: null });
+  try {
+    await getServices().auth.signInWithGoogle();
+  } catch (error) {
+    if (error.code !== 'auth/user-disabled') throw error;
+    useSessionStore.setState({ signOutReason: 'disabled' });
+  }
 }
 
-/** Resolves once the account's cache has been removed from the device. */
-export async function signOut() {
-  await scheduleTransition(() => switchAccount(null));
-  await getServices().auth.signOut();
+export function signOut() {
+  return closeAccount(useSessionStore.getState().account, 'requested');
+}
+
+/** If the response is lost, the profile listener still reports the deletion. */
+export async function deleteAccount() {
+  const { account } = useSessionStore.getState();
+  deletionRequest = callFunction('deleteAccount', { confirmation: DELETE_CONFIRMATION });
+  await deletionRequest;
+  await closeAccount(account, 'deleted');
 }
 
 export function getUserId() {

@@ -1,0 +1,71 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { getAppConfig } from '../../config/appConfig';
+import { useContactEmail } from '../../hooks/useContactEmail';
+import { Illustration } from '../../ui/artwork/Illustration';
+import { Row } from '../../ui/Row';
+import { RowGroup } from '../../ui/RowGroup';
+import { Screen } from '../../ui/Screen';
+import { ScreenHeader } from '../../ui/ScreenHeader';
+import { SectionHeader } from '../../ui/SectionHeader';
+import { Text } from '../../ui/Text';
+import { SPACING } from '../../ui/theme';
+import { CommunityRulesSheet } from '../common/CommunityRulesSheet';
+
+const DATA_STATEMENTS = [
+  {
+    icon: 'cloudUpload',
+    label: 'What we keep',
+    description:
+      'Your Google sign-in and email address, profile, lists, tasks, focus time, Blocks, posters, matches, messages and who you blocked. There are no ads or trackers.',
+  },
+  {
+    icon: 'users',
+    label: 'What buddies see',
+    description:
+      'Your name, photo and topics, your conversation and shared list, and the task you time with them. Never your email address or your own lists.',
+  },
+  {
+    icon: 'flag',
+    label: 'When someone reports',
+    description:
+      'The last 50 messages of that conversation are kept for review, even after an account is deleted.',
+  },
+  {
+    icon: 'trash',
+    label: 'When you delete your account',
+    description:
+      'Your profile goes at once, and your lists, focus time, Blocks and posters within 30 days. Buddies keep their copy of a shared list, and your messages under “Deleted user”.',
+  },
+];
+
+export function AboutScreen({ navigation }) {
+  const { contactEmail, composeEmail } = useContactEmail();
+  const [areRulesOpen, setAreRulesOpen] = useState(false);
+  return (
+    <Screen isScrollable header={<ScreenHeader title="About" onBack={navigation.goBack} />}>
+      <View style={styles.identity}>
+        <Illustration name="buddies" width={160} />
+        <Text variant="heading">Focus Buddy Do</Text>
+        <Text selectable variant="callout" color="textMuted">
+          Version {getAppConfig().version}
+        </Text>
+      </View>
+      <RowGroup>
+        <Row icon="heartHandshake" label="Community rules" onPress={() => setAreRulesOpen(true)} />
+        <Row icon="mail" label="Contact us" description={contactEmail} onPress={composeEmail} />
+      </RowGroup>
+      <SectionHeader title="Your data" />
+      <RowGroup>
+        {DATA_STATEMENTS.map((statement) => (
+          <Row key={statement.label} {...statement} />
+        ))}
+      </RowGroup>
+      {areRulesOpen && <CommunityRulesSheet onClose={() => setAreRulesOpen(false)} />}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  identity: { alignItems: 'center', gap: SPACING.xs, marginBottom: SPACING.xl },
+});

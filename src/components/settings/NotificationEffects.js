@@ -1,0 +1,6 @@
+import { useNotifications } from '../../hooks/useNotifications';
+
+export function NotificationEffects() {
+  useNotifications();
+  return null;
+}

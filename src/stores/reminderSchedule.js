@@ -1,0 +1,64 @@
+import { reconcileSchedule } from '../notifications/reconcileSchedule';
+import { createTaskReminders } from '../notifications/taskReminders';
+import { subscribeToAppVisibility } from '../services/appVisibility';
+import { getProfile, useDocumentStore } from './documentStore';
+import {
+  enqueuePushOperation,
+  hasNotificationPermission,
+  useNotificationStore,
+} from './notificationStore';
+import { getServices } from './runtime';
+import { useTaskStore } from './taskStore';
+
+const UPDATE_DELAY_MS = 250;
+const INPUT_COLLECTIONS = ['users', 'lists', 'timeSessions'];
+
+function listReminders(nowMs) {
+  const profile = getProfile();
+  if (!profile?.notifyReminders || !hasNotificationPermission()) return [];
+  const { datedTasks } = useTaskStore.getState();
+  const { lists } = useDocumentStore.getState();
+  return createTaskReminders({ datedTasks, lists, userId: profile.id, nowMs });
+}
+
+async function updateSchedule(push) {
+  if (useNotificationStore.getState().permission === null) return;
+  const nowMs = Date.now();
+  await reconcileSchedule(push, listReminders(nowMs), nowMs);
+}
+
+/** Keeps the device's scheduled notifications equal to the stores. Returns the stop function. */
+export function startReminderUpdates() {
+  let timeoutId = null;
+
+  function cancelUpdate() {
+    clearTimeout(timeoutId);
+    timeoutId = null;
+  }
+
+  function runUpdate() {
+    cancelUpdate();
+    enqueuePushOperation(updateSchedule);
+  }
+
+  // An edit only starts a timeout, and a burst of edits shares one update.
+  function requestUpdate() {
+    timeoutId ??= setTimeout(runUpdate, UPDATE_DELAY_MS);
+  }
+
+  const unsubscribeFunctions = [
+    useTaskStore.subscribe(requestUpdate),
+    useNotificationStore.subscribe(requestUpdate),
+    useDocumentStore.subscribe((state, previousState) => {
+      if (INPUT_COLLECTIONS.some((name) => state[name] !== previousState[name])) requestUpdate();
+    }),
+    // A delivered reminder frees a slot for the next one.
+    getServices().push.onMessage(requestUpdate),
+    // A timeout does not fire in the background.
+    subscribeToAppVisibility(runUpdate),
+  ];
+  return () => {
+    cancelUpdate();
+    unsubscribeFunctions.forEach((unsubscribe) => unsubscribe());
+  };
+}
