@@ -8,6 +8,7 @@ import { Appearance } from 'react-native';
 import { getAppConfig } from '../config/appConfig';
 import { createAuthService } from './authService';
 import { createBackend } from './backend';
+import { fileService } from './files';
 import { requestGoogleIdToken } from './googleSignIn';
 import { createNetworkService } from './network';
 import { createPushService } from './pushService';
@@ -20,6 +21,7 @@ export function createServices() {
     auth: createAuthService({ auth, requestGoogleIdToken }),
     backend: createBackend({ firestore: getFirestore(app), functions: getFunctions(app) }),
     DateTimePicker,
+    files: fileService,
     network: createNetworkService(),
     push: createPushService({ storage: AsyncStorage }),
     setColorScheme: Appearance.setColorScheme,

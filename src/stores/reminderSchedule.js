@@ -1,5 +1,6 @@
 import { reconcileSchedule } from '../notifications/reconcileSchedule';
 import { createTaskReminders } from '../notifications/taskReminders';
+import { createTimerReminder } from '../notifications/timerReminder';
 import { subscribeToAppVisibility } from '../services/appVisibility';
 import { getProfile, useDocumentStore } from './documentStore';
 import {
@@ -7,18 +8,29 @@ import {
   hasNotificationPermission,
   useNotificationStore,
 } from './notificationStore';
-import { getServices } from './runtime';
+import { getServerTime, getServices } from './runtime';
 import { useTaskStore } from './taskStore';
+import { getOpenSession, getSessionTask } from './timerStore';
 
 const UPDATE_DELAY_MS = 250;
 const INPUT_COLLECTIONS = ['users', 'lists', 'timeSessions'];
+
+function getTimerReminder(nowMs) {
+  const serverTimeMs = getServerTime();
+  const session = getOpenSession();
+  if (!session) return null;
+  return createTimerReminder({ session, task: getSessionTask(session), serverTimeMs, nowMs });
+}
 
 function listReminders(nowMs) {
   const profile = getProfile();
   if (!profile?.notifyReminders || !hasNotificationPermission()) return [];
   const { datedTasks } = useTaskStore.getState();
   const { lists } = useDocumentStore.getState();
-  return createTaskReminders({ datedTasks, lists, userId: profile.id, nowMs });
+  return [
+    getTimerReminder(nowMs),
+    ...createTaskReminders({ datedTasks, lists, userId: profile.id, nowMs }),
+  ].filter(Boolean);
 }
 
 async function updateSchedule(push) {

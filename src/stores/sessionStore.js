@@ -119,6 +119,12 @@ async function resumeInterruptedDeletion() {
 const retryFailures = () => getSyncEngine()?.retryFailures();
 const isProfileLoaded = (status) => status.loadedCollections.includes('users');
 
+function handleResume() {
+  if (!useSessionStore.getState().account) return;
+  retryFailures();
+  getSyncEngine().synchronizeClock();
+}
+
 function handleSyncStatusChange(status, previousStatus) {
   if (previousStatus.isDisconnected && !status.isDisconnected) retryFailures();
   const hasJustLoaded = isProfileLoaded(status) && !isProfileLoaded(previousStatus);
@@ -140,7 +146,7 @@ export function startSession() {
   const unsubscribeFunctions = [
     auth.subscribeToAccount((account) => scheduleTransition(() => switchAccount(account))),
     network.subscribeToChanges(reconnectAccountData),
-    subscribeToResume(retryFailures),
+    subscribeToResume(handleResume),
     useSyncStatusStore.subscribe(handleSyncStatusChange),
     useDocumentStore.subscribe((state, previousState) =>
       handleProfileChange(selectProfile(state), selectProfile(previousState)),

@@ -38,6 +38,7 @@ afterEach(() => activeDevice?.closeApp());
  */
 export function createTestDevice(googleAccount) {
   const networkListeners = new Set();
+  const networkChanges = [];
   const device = {
     googleAccount,
     storage: createMemoryStorage(),
@@ -79,7 +80,7 @@ export function createTestDevice(googleAccount) {
   function setOnline(newIsOnline) {
     isOnline = newIsOnline;
     setServicesReachable(isOnline);
-    networkListeners.forEach((listener) => listener());
+    networkListeners.forEach((listener) => networkChanges.push(listener()));
   }
 
   function startApp() {
@@ -97,6 +98,7 @@ export function createTestDevice(googleAccount) {
   async function closeApp() {
     activeDevice = null;
     cleanup();
+    await Promise.all(networkChanges);
     await deleteApp(firebase.app);
     setServicesReachable(false);
   }
