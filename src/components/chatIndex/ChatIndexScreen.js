@@ -1,0 +1,73 @@
+import { MAX_ACTIVE_MATCH_COUNT } from '@focus-buddy-do/functions/domain/matches';
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet } from 'react-native';
+import { useConversations } from '../../hooks/useConversations';
+import { useIsLoaded } from '../../hooks/useSync';
+import { EmptyState } from '../../ui/EmptyState';
+import { Screen } from '../../ui/Screen';
+import { SectionList } from '../../ui/SectionList';
+import { SkeletonRows } from '../../ui/SkeletonRows';
+import { TextButton } from '../../ui/TextButton';
+import { SPACING } from '../../ui/theme';
+import { TabHeader } from '../common/TabHeader';
+import { SyncBanners } from '../sync/SyncBanners';
+import { ConversationRow } from './ConversationRow';
+import { FindPartnerCard } from './FindPartnerCard';
+
+const renderConversation = (match) => <ConversationRow match={match} />;
+
+function EnterCodeButton() {
+  const navigation = useNavigation();
+  return (
+    <TextButton
+      label="Enter a code"
+      icon="keyRound"
+      onPress={() => navigation.navigate('Invite', { inviteCode: '' })}
+    />
+  );
+}
+
+function NoPartnersContent() {
+  const isLoaded = useIsLoaded('matches');
+  if (!isLoaded) return <SkeletonRows style={styles.skeleton} />;
+  return (
+    <EmptyState
+      isCompact
+      title="Match with a buddy to start"
+      message="Chat, share a list and see each other's timers as you work."
+    >
+      <EnterCodeButton />
+    </EmptyState>
+  );
+}
+
+export function ChatIndexScreen() {
+  const { activeMatches, endedMatches } = useConversations();
+  return (
+    <Screen header={<TabHeader title="Chat" />}>
+      <SectionList
+        sections={[
+          {
+            id: 'active',
+            title: `Buddies · ${activeMatches.length} of ${MAX_ACTIVE_MATCH_COUNT}`,
+            action: <EnterCodeButton />,
+            items: activeMatches,
+          },
+          { id: 'ended', title: 'Ended', items: endedMatches },
+        ]}
+        renderItem={renderConversation}
+        ListHeaderComponent={
+          <>
+            <SyncBanners />
+            <FindPartnerCard />
+            {activeMatches.length === 0 && <NoPartnersContent />}
+          </>
+        }
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  skeleton: { marginTop: SPACING.xl },
+});

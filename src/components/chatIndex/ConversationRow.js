@@ -1,0 +1,82 @@
+import { getUnreadCount } from '@focus-buddy-do/functions/domain/messages';
+import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useCalendar } from '../../hooks/useCalendar';
+import { usePartner } from '../../hooks/usePartner';
+import { useProfile } from '../../hooks/useProfile';
+import { Avatar } from '../../ui/Avatar';
+import { CountBadge } from '../../ui/CountBadge';
+import { Text } from '../../ui/Text';
+import { SPACING } from '../../ui/theme';
+import { Touchable } from '../../ui/Touchable';
+import { MAX_CHROME_FONT_SCALE } from '../../ui/typography';
+import { formatActivityTime, getPreviewText } from '../../utils/conversations';
+
+export const ConversationRow = memo(function ConversationRow({ match }) {
+  const navigation = useNavigation();
+  const { id: userId, timezone } = useProfile();
+  const partner = usePartner(match.id);
+  const timeText = formatActivityTime(match, useCalendar(), timezone);
+  const previewText = getPreviewText(match, userId);
+  const unreadCount = getUnreadCount(match, userId);
+  const isUnread = unreadCount > 0;
+  const labelParts = [
+    partner.displayName,
+    match.state === 'ended' && 'ended',
+    isUnread && `${unreadCount} unread`,
+    previewText,
+    timeText,
+  ];
+
+  return (
+    <Touchable
+      label={labelParts.filter(Boolean).join(', ')}
+      onPress={() => navigation.navigate('Conversation', { matchId: match.id })}
+      style={styles.row}
+    >
+      <Avatar person={partner} />
+      <View style={styles.body}>
+        <View style={styles.line}>
+          <Text weight="bold" numberOfLines={1} align="left" style={styles.fill}>
+            {partner.displayName}
+          </Text>
+          <Text
+            variant="caption"
+            weight={isUnread ? 'bold' : 'medium'}
+            color={isUnread ? 'primary' : 'textMuted'}
+            maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}
+          >
+            {timeText}
+          </Text>
+        </View>
+        <View style={styles.line}>
+          <Text
+            variant="callout"
+            weight={isUnread ? 'semibold' : 'medium'}
+            color={isUnread ? 'text' : 'textMuted'}
+            numberOfLines={1}
+            align="left"
+            style={styles.fill}
+          >
+            {previewText}
+          </Text>
+          <CountBadge count={unreadCount} />
+        </View>
+      </View>
+    </Touchable>
+  );
+});
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    paddingVertical: 14,
+    paddingHorizontal: SPACING.lg,
+  },
+  body: { flex: 1, gap: 3 },
+  line: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  fill: { flex: 1 },
+});

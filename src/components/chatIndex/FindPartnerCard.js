@@ -1,0 +1,48 @@
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Illustration } from '../../ui/artwork/Illustration';
+import { Button } from '../../ui/Button';
+import { ButtonRow } from '../../ui/ButtonRow';
+import { Card } from '../../ui/Card';
+import { Text } from '../../ui/Text';
+import { SPACING } from '../../ui/theme';
+
+export function FindPartnerCard() {
+  const navigation = useNavigation();
+  const isNarrowScreen = useWindowDimensions().width < 375;
+  return (
+    <Card variant="hero" style={styles.card}>
+      <View style={styles.summary}>
+        <View style={styles.text}>
+          <Text role="heading" variant="heading" color="onHero">
+            Find a FocusBuddy
+          </Text>
+          <Text variant="callout" color="onHeroMuted">
+            Starting is easier when someone works beside you.
+          </Text>
+        </View>
+        <Illustration name="buddies" width={isNarrowScreen ? 88 : 112} />
+      </View>
+      <ButtonRow>
+        <Button
+          isCompact
+          label="Find a buddy"
+          variant="heroPrimary"
+          onPress={() => navigation.navigate('Matching')}
+        />
+        <Button
+          isCompact
+          label="Invite a friend"
+          variant="heroSecondary"
+          onPress={() => navigation.navigate('Invite')}
+        />
+      </ButtonRow>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: SPACING.lg },
+  summary: { flexDirection: 'row', alignItems: 'center' },
+  text: { flex: 1, gap: SPACING.xs },
+});

@@ -1,0 +1,59 @@
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet } from 'react-native';
+import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { useInviteActions, useInviteMatch } from '../../hooks/useInvites';
+import { Button } from '../../ui/Button';
+import { EmptyState } from '../../ui/EmptyState';
+import { SPACING } from '../../ui/theme';
+import { MatchingLayout } from '../matching/MatchingLayout';
+import { PartnerCard } from '../matching/PartnerCard';
+import { StepTitle } from '../matching/StepTitle';
+import { InviteCodeCard } from './InviteCodeCard';
+
+function FriendJoinedStep({ match }) {
+  const navigation = useNavigation();
+  const openConversation = () => navigation.replace('Conversation', { matchId: match.id });
+  return (
+    <MatchingLayout
+      title="Invite a friend"
+      footer={<Button label="Say hello" icon="messageCircle" onPress={openConversation} />}
+      contentStyle={styles.joinedContent}
+    >
+      <StepTitle title="Your friend joined" />
+      <PartnerCard match={match} />
+    </MatchingLayout>
+  );
+}
+
+export function ShareInviteStep({ invite, onCreateAnother }) {
+  const match = useInviteMatch(invite.inviteCode);
+  const { shareInvite } = useInviteActions();
+  const { runAction, error } = useAsyncAction(() => shareInvite(invite.inviteCode));
+  if (match) return <FriendJoinedStep match={match} />;
+
+  const footer = (
+    <>
+      <Button label="Share invite" icon="share" onPress={runAction} />
+      <Button label="New code" variant="soft" onPress={onCreateAnother} />
+    </>
+  );
+  return (
+    <MatchingLayout
+      title="Invite a friend"
+      errorMessage={error && "Couldn't share the invite. Select the code to copy it."}
+      footer={footer}
+    >
+      <EmptyState
+        illustration="buddies"
+        title="Your invite is ready"
+        message="Your friend appears in Chat as soon as they join."
+      >
+        <InviteCodeCard invite={invite} />
+      </EmptyState>
+    </MatchingLayout>
+  );
+}
+
+const styles = StyleSheet.create({
+  joinedContent: { justifyContent: 'center', gap: SPACING.lg },
+});

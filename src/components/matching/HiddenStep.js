@@ -1,0 +1,21 @@
+import { useProfileActions } from '../../hooks/useProfile';
+import { Button } from '../../ui/Button';
+import { NoticeStep } from './NoticeStep';
+import { SearchAlternatives } from './SearchAlternatives';
+
+export function HiddenStep() {
+  const { updateProfile } = useProfileActions();
+  return (
+    <NoticeStep
+      title="You're hidden from matching"
+      message="Turn on visibility to search. A buddy sees only your name, picture and topics."
+    >
+      <Button
+        label="Turn on visibility"
+        icon="eye"
+        onPress={() => updateProfile({ discoverable: true })}
+      />
+      <SearchAlternatives />
+    </NoticeStep>
+  );
+}

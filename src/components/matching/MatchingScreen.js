@@ -1,0 +1,43 @@
+import { SEARCH_STATUSES } from '@focus-buddy-do/functions/domain/matching';
+import { useEffect } from 'react';
+import { useIsAtMatchLimit } from '../../hooks/useConversations';
+import { useMatch } from '../../hooks/useMatch';
+import { usePartnerSearch } from '../../hooks/usePartnerSearch';
+import { useProfile } from '../../hooks/useProfile';
+import { HiddenStep } from './HiddenStep';
+import { MatchLimitStep } from './MatchLimitStep';
+import { OfferStep } from './OfferStep';
+import { SearchEndedStep } from './SearchEndedStep';
+import { SearchingStep } from './SearchingStep';
+import { TopicStep } from './TopicStep';
+
+const { idle, searching, pending, matched } = SEARCH_STATUSES;
+
+export function MatchingScreen({ navigation }) {
+  const { search, startSearch, respondToMatch, cancelSearch } = usePartnerSearch();
+  const { status, matchId } = search;
+  const match = useMatch(matchId);
+  const { discoverable } = useProfile();
+  const isAtMatchLimit = useIsAtMatchLimit();
+
+  // A response can name a match before the listener delivers it, so both steps wait for the cache.
+  const hasOffer = status === pending || status === matched;
+  const isConversationReady = status === matched && Boolean(match?.activatedAt);
+
+  useEffect(() => {
+    if (isConversationReady) navigation.replace('Conversation', { matchId });
+  }, [isConversationReady, matchId, navigation]);
+
+  if (hasOffer && match) {
+    return (
+      <OfferStep key={matchId} match={match} onRespond={respondToMatch} onCancel={cancelSearch} />
+    );
+  }
+  if (hasOffer || status === searching) {
+    return <SearchingStep search={search} onCancel={cancelSearch} />;
+  }
+  if (isAtMatchLimit) return <MatchLimitStep />;
+  if (!discoverable) return <HiddenStep />;
+  if (status === idle) return <TopicStep search={search} onSearch={startSearch} />;
+  return <SearchEndedStep search={search} onSearch={startSearch} />;
+}

@@ -1,0 +1,5 @@
+import { Share } from 'react-native';
+
+export function shareMessage(message) {
+  return Share.share({ message });
+}
