@@ -29,7 +29,7 @@ const getTitles = () =>
   screen.getAllByRole('checkbox').map(({ props }) => props.accessibilityLabel);
 
 function swipeLeft(task, distance) {
-  return act(async () => {
+  act(() => {
     fireGestureHandler(getByGestureTestId(`swipe-${task.id}`), [
       { state: State.ACTIVE, translationX: 0 },
       { state: State.ACTIVE, translationX: -distance },
@@ -106,14 +106,14 @@ describe('deleting a task', () => {
   it('takes one long swipe', async () => {
     const [task] = await openListWith({ title: 'First' }, { title: 'Second' });
 
-    await swipeLeft(task, 250);
+    swipeLeft(task, 250);
 
     await waitFor(() => expect(getTitles()).toEqual(['Second']));
   });
 
   it('leaves no open swipe action on the remaining rows', async () => {
     const [task] = await openListWith({ title: 'First' }, { title: 'Second' });
-    await swipeLeft(task, 90);
+    swipeLeft(task, 90);
 
     await pressButton('Delete');
 
@@ -135,7 +135,7 @@ describe('deleting a task', () => {
     const [task] = await openListWith({ title: 'First', important: true });
     await toggleTask('First');
     await screen.findByText('Done · 1');
-    await swipeLeft(task, 250);
+    swipeLeft(task, 250);
     await waitFor(async () =>
       expect((await readDocument(`tasks/${task.id}`)).deletedAt).not.toBeNull(),
     );

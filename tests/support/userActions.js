@@ -1,7 +1,8 @@
-import { fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
+// userEvent's asynchronous act() makes React warn about listener updates that arrive meanwhile.
 export async function pressControl(role, name) {
-  await userEvent.press(await screen.findByRole(role, { name }));
+  fireEvent.press(await screen.findByRole(role, { name }));
 }
 
 export const pressButton = (name) => pressControl('button', name);
