@@ -1,6 +1,8 @@
 import { test } from '@playwright/test';
 import { SEEDED_ACCOUNTS } from '../../dev/testAccounts.mjs';
 import { addTask, getButton, getTextbox, openList, signIn } from '../browser/appPage.mjs';
+import { writeDocument } from '../support/adminDatabase.mjs';
+import { createTestUser } from '../support/testUsers.mjs';
 import { captureScreen } from './captureScreen.mjs';
 
 test('first start', async ({ page }) => {
@@ -61,4 +63,44 @@ test('lists with history', async ({ page, context }) => {
   await addTask(page, 'Buy index cards !');
   await page.getByRole('checkbox', { name: 'Email the tutor' }).click();
   await captureScreen(page, 'todo-list-offline');
+});
+
+test('lists with extreme content', async ({ page }) => {
+  const user = await createTestUser({ timezone: 'Pacific/Chatham' });
+  await writeDocument(`users/${user.userId}`, { blocksBalance: 98_765 });
+  const listName = 'Everything for the move to the new flat on the fourth floor';
+  const { id: listId } = await user.createList(listName);
+  await user.createList('引っ越しの準備と役所での手続き');
+  await user.createTask({
+    listId,
+    title:
+      'Ask the landlord about the deposit, the keys, the meter readings and whether the old kitchen can stay in the flat 📦',
+    notes: 'Bring the signed contract. '.repeat(12),
+    dueDate: '2031-12-24',
+    estimateMin: 600,
+    repeatRule: 'weekdays',
+    important: true,
+    steps: { call: { title: 'Find the phone number in the folder with all the old letters' } },
+  });
+  await user.createTask({ listId, title: 'اتصل بشركة الكهرباء لتغيير العنوان قبل نهاية الشهر' });
+  await user.createTask({
+    listId,
+    title: '<b>Donaudampfschifffahrtsgesellschaftskapitänsmütze</b>',
+  });
+  await signIn(page, user.googleAccount);
+  await page.getByRole('button', { name: '3 open' }).waitFor();
+  await captureScreen(page, 'todo-index-extreme');
+  await openList(page, listName);
+  await getTextbox(page, 'Add a task').fill('Too long '.repeat(20));
+  await captureScreen(page, 'todo-list-extreme');
+  await page.getByRole('button', { name: 'Edit Ask the landlord' }).click();
+  await captureScreen(page, 'todo-task-extreme');
+  await page.getByRole('button', { name: 'Repeat' }).click();
+  await captureScreen(page, 'todo-task-repeat');
+  await page.getByRole('radio', { name: 'Weekdays' }).click();
+  await getButton(page, 'Close').click();
+  await getButton(page, 'List options').click();
+  await captureScreen(page, 'todo-list-menu');
+  await getButton(page, 'Delete list').click();
+  await captureScreen(page, 'todo-list-delete');
 });
