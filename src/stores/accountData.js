@@ -1,3 +1,4 @@
+import { uuidSchema } from '@focus-buddy-do/functions/domain/ids';
 import { createId } from '../services/ids';
 import { getCachePrefix, getQueuePrefix, removeValues } from '../sync/storageFormat';
 import { openSyncEngine } from '../sync/syncEngine';
@@ -24,7 +25,8 @@ const observer = {
 
 async function loadDeviceId(storage) {
   const storedDeviceId = await storage.getItem(DEVICE_ID_KEY);
-  if (storedDeviceId) return storedDeviceId;
+  // The server refuses every request that has a corrupt deviceId.
+  if (uuidSchema.isValidSync(storedDeviceId)) return storedDeviceId;
   const deviceId = createId();
   await storage.setItem(DEVICE_ID_KEY, deviceId);
   return deviceId;

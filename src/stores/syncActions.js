@@ -3,6 +3,7 @@ import { reconnectAccountData } from './accountData';
 import { ensureDefaultList } from './defaultList';
 import { useDocumentStore } from './documentStore';
 import { getSyncEngine } from './runtime';
+import { useSyncStatusStore } from './syncStatusStore';
 import { taskActions } from './taskActions';
 
 function retrySave() {
@@ -14,7 +15,14 @@ function discardEdit({ mutation }) {
   getSyncEngine().discardEdit(mutation.id);
 }
 
-/** Creates an open copy of `task` in its list if that is private and exists, else in the default. */
+function discardUnreadableEdits() {
+  getSyncEngine().discardUnreadableEdits();
+}
+
+/**
+ * Creates an open copy of `task` in its list if that is private and exists, else in the default.
+ * The copy includes every rejected edit of `task`, so those are discarded.
+ */
 async function saveAsNewTask(task) {
   const { title, notes, dueDate, reminderTime, important, estimateMin, repeatRule } = task;
   const originalList = useDocumentStore.getState().lists[task.listId];
@@ -30,12 +38,15 @@ async function saveAsNewTask(task) {
     repeatRule,
     steps: task.steps,
   });
+  const { rejectedEdits } = useSyncStatusStore.getState();
+  rejectedEdits.filter(({ mutation }) => mutation.targetId === task.id).forEach(discardEdit);
   showToast(`Saved to ${list.name}`);
 }
 
 export const syncActions = {
   retrySave,
   discardEdit,
+  discardUnreadableEdits,
   saveAsNewTask,
   retryConnection: reconnectAccountData,
 };

@@ -5,6 +5,8 @@ export const useSyncStatusStore = create(() => ({
   pendingCount: 0,
   // `{mutation, errorCode, target}` for each mutation that the server rejected.
   rejectedEdits: [],
+  // The number of stored queue values that are corrupt or have an unknown format.
+  unreadableEditCount: 0,
   // The collections that have been downloaded at least once, in this run or an earlier one.
   loadedCollections: [],
   isDisconnected: false,

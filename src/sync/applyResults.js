@@ -1,8 +1,9 @@
 import { MUTATION_TYPES, REJECTION_CODES } from '@focus-buddy-do/functions/domain/mutations';
 import { CACHED_COLLECTIONS } from './collections';
+import { partitionEntries } from './dependencies';
 
-function hasTypedText({ title, notes, steps = {} }) {
-  return Boolean(title || notes) || Object.values(steps).some((step) => step?.title);
+function hasTypedText({ title, name, notes, steps = {} }) {
+  return Boolean(title || name || notes) || Object.values(steps).some((step) => step?.title);
 }
 
 /** An edit that lost to a deletion stays queued only if it has text that the user could recover. */
@@ -16,6 +17,16 @@ function getResultDocuments({ entry, result }) {
   // The predicted occurrence has revision 0, so it stands only until the listener delivers it.
   const isConfirmed = entry.nextOccurrence?.id === (result.document.nextOccurrenceId ?? null);
   return isConfirmed ? [result.document, entry.nextOccurrence] : [result.document];
+}
+
+/** A mutation that failed only because a create in its batch did stays queued, unmarked. */
+function omitDependentRejections(outcomes) {
+  const rejectedEntries = new Set(outcomes.filter(staysQueued).map(({ entry }) => entry));
+  const entries = outcomes.map(({ entry }) => entry);
+  const { dependents } = partitionEntries(entries, (entry) => rejectedEntries.has(entry));
+  return outcomes.filter(
+    ({ entry, result }) => result.status !== 'rejected' || !dependents.has(entry),
+  );
 }
 
 /** Keeps a later Retry of an earlier rejected edit from overwriting the fields of `laterEntry`. */
@@ -38,12 +49,13 @@ function dropOverwrittenFields(queue, laterEntry) {
  */
 export function applyResults({ cache, queue, view }, batch, results) {
   // An entry can be redirected or discarded while its request is in flight.
-  const outcomes = batch
+  const allOutcomes = batch
     .map(({ sequenceNumber }, index) => ({
       entry: queue.getEntry(sequenceNumber),
       result: results[index],
     }))
     .filter(({ entry }) => entry !== undefined);
+  const outcomes = omitDependentRejections(allOutcomes);
 
   const cacheChanges = CACHED_COLLECTIONS.map((collection) => {
     const documents = outcomes

@@ -10,7 +10,7 @@ const MAX_CURSOR_AGE_MS = TOMBSTONE_RETENTION_MS - millisecondsInDay;
 const CHECKPOINT_DOCUMENT_COUNT = 5;
 const CHECKPOINT_DELAY_MS = CURSOR_OVERLAP_MS + 10_000;
 
-/** Keeps the cached `collection` equal to the server's result for `query`. */
+/** Keeps the cached `collection` equal to the result of `query`. A cursor of 0 loads it in full. */
 export function startCollectionListener(dependencies, { collection, query, onSnapshot }) {
   const { backend, cache, registry, serverClock, updateCache } = dependencies;
   const { isIncremental, ...fullQuery } = query;
@@ -19,19 +19,32 @@ export function startCollectionListener(dependencies, { collection, query, onSna
     if (await serverClock.synchronizeClock()) listener.restartListener();
   }
 
+  function reloadCollection() {
+    cache.setCursor(collection, 0);
+    listener.restartListener();
+  }
+
   function attachListener({ onConnected, onError }) {
     const storedCursor = cache.getCursor(collection) ?? 0;
-    const isFullLoad = !isIncremental || serverClock.now() - storedCursor > MAX_CURSOR_AGE_MS;
+    const isFullLoad = storedCursor === 0 || serverClock.now() - storedCursor > MAX_CURSOR_AGE_MS;
     const changedSince = ['syncedAt', '>', new Date(storedCursor - CURSOR_OVERLAP_MS)];
     // A full load receives no expired tombstones, so it removes whatever it does not deliver.
     const cachedDocuments = isFullLoad ? cache.listDocuments(collection) : [];
     const unconfirmedIds = new Set(cachedDocuments.map(({ id }) => id));
     // A server snapshot includes every commit from before the listener was attached.
     let cursor = Math.max(storedCursor, serverClock.getLastReportedTime());
+    let confirmedAt = isFullLoad ? Infinity : storedCursor;
     let deliveredCount = 0;
     let checkpointTimeoutId;
 
     function confirmSnapshot() {
+      // The listener can stay offline for weeks, and the device's clock can be behind.
+      const nowMs = Math.max(serverClock.now(), cursor);
+      if (isIncremental && nowMs - confirmedAt > MAX_CURSOR_AGE_MS) {
+        reloadCollection();
+        return;
+      }
+      confirmedAt = nowMs;
       updateCache(collection, { removedIds: [...unconfirmedIds] });
       unconfirmedIds.clear();
       cache.setCursor(collection, isIncremental ? cursor : 0);

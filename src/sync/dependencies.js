@@ -6,16 +6,21 @@ function getCreatedId({ mutation, nextOccurrence }) {
 
 /**
  * Splits `entries` into `blocked` and `unblocked`, both in queue order. An entry is blocked if
- * `isBlocker` selects it or if it refers to a document that an earlier blocked entry creates.
+ * `isBlocker` selects it or if it refers to a document that an earlier blocked entry creates. The
+ * set `dependents` holds the latter.
  */
 export function partitionEntries(entries, isBlocker) {
   const missingIds = new Set();
   const blocked = [];
   const unblocked = [];
+  const dependents = new Set();
   for (const entry of entries) {
     const { targetId, fields } = entry.mutation;
-    const referencedIds = [targetId, fields.listId, fields.taskId];
-    if (isBlocker(entry) || referencedIds.some((id) => missingIds.has(id))) {
+    // A time session does not depend on its task: the server counts the time without it.
+    const referencedIds = [targetId, fields.listId];
+    const isDependent = referencedIds.some((id) => missingIds.has(id));
+    if (isDependent) dependents.add(entry);
+    if (isDependent || isBlocker(entry)) {
       blocked.push(entry);
       const createdId = getCreatedId(entry);
       if (createdId) missingIds.add(createdId);
@@ -23,5 +28,5 @@ export function partitionEntries(entries, isBlocker) {
       unblocked.push(entry);
     }
   }
-  return { blocked, unblocked };
+  return { blocked, unblocked, dependents };
 }

@@ -1,9 +1,16 @@
 import { TASK_DEFAULTS } from '@focus-buddy-do/functions/domain/tasks';
 import { getCachePrefix, readValues, serializeValue } from './storageFormat';
+import { WRITE_STAGES } from './storageWriter';
 
 // Android AsyncStorage cannot read a value above 2 MB, so large collections are sharded by id
-// prefix. A poster or a match contains images and has a shard to itself.
-const SHARD_PREFIX_LENGTHS = { tasks: 2, lists: 1, posters: Infinity, matches: Infinity };
+// prefix. A poster, a match or a local value can be large and has a shard to itself.
+const SHARD_PREFIX_LENGTHS = {
+  tasks: 2,
+  lists: 1,
+  posters: Infinity,
+  matches: Infinity,
+  localValues: Infinity,
+};
 const CURSORS_NAME = 'cursors';
 
 function getShardName(collection, id) {
@@ -31,8 +38,8 @@ export async function loadDocumentCache({ userId, storage, writer }) {
     return shardsByName.get(shardName);
   }
 
-  function storeCursors() {
-    writer.setItems([[keyPrefix + CURSORS_NAME, serializeValue(cursors)]]);
+  function storeCursors(stage) {
+    writer.writeItems(stage, [[keyPrefix + CURSORS_NAME, serializeValue(cursors)]]);
   }
 
   function storeShards(collection, ids) {
@@ -40,18 +47,21 @@ export async function loadDocumentCache({ userId, storage, writer }) {
     const items = [...shardNames].map((shardName) => {
       const documents = [...getShard(shardName).values()];
       const data = collection === 'tasks' ? documents.map(omitTaskDefaults) : documents;
-      return [keyPrefix + shardName, serializeValue(data)];
+      return [keyPrefix + shardName, data.length > 0 ? serializeValue(data) : null];
     });
-    if (items.length > 0) writer.setItems(items);
+    // Local values, such as drafts, cannot be downloaded again.
+    const stage = collection === 'localValues' ? WRITE_STAGES.input : WRITE_STAGES.documents;
+    writer.writeItems(stage, items);
   }
 
   function loadShard({ name, data }) {
     const [collection] = name.split('/');
-    if (data === null) {
+    if (!Array.isArray(data) || !data.every((stored) => stored?.id)) {
       // Without a cursor the collection is downloaded in full, which replaces the corrupt shard.
+      // The cursor must leave storage before the shard does.
       delete cursors[collection];
-      storeCursors();
-      writer.removeItems([keyPrefix + name]);
+      storeCursors(WRITE_STAGES.input);
+      writer.writeItems(WRITE_STAGES.documents, [[keyPrefix + name, null]]);
       return;
     }
     const shard = getShard(name);
@@ -97,7 +107,7 @@ export async function loadDocumentCache({ userId, storage, writer }) {
     setCursor(collection, cursor) {
       if (cursors[collection] === cursor) return;
       cursors[collection] = cursor;
-      storeCursors();
+      storeCursors(WRITE_STAGES.cursors);
     },
   };
 }

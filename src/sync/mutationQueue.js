@@ -1,19 +1,28 @@
+import { MUTATION_TYPES } from '@focus-buddy-do/functions/domain/mutations';
 import { getQueuePrefix, readValues, serializeValue } from './storageFormat';
+import { WRITE_STAGES } from './storageWriter';
 
 /** Returns the ids of the documents whose displayed state depends on `entry`. */
 export function getAffectedIds({ mutation, nextOccurrence }) {
   return nextOccurrence ? [mutation.targetId, nextOccurrence.id] : [mutation.targetId];
 }
 
+function isReadableEntry(entry) {
+  const { type, targetId, fields } = entry?.mutation ?? {};
+  return Boolean(MUTATION_TYPES[type] && targetId && fields);
+}
+
 /**
  * Loads the durable FIFO queue of unacknowledged edits. An entry is
- * `{sequenceNumber, mutation, nextOccurrence?, errorCode?}`: `nextOccurrence` is the task that the
- * server will create for a completed repeating task, and `errorCode` marks a rejected mutation.
+ * `{sequenceNumber, mutation, minEditTimeMs, nextOccurrence?, errorCode?}`: `nextOccurrence` is the
+ * task that the server will create for a completed repeating task, and `errorCode` marks a rejected
+ * mutation. A value that cannot be read stays in storage until `removeUnreadableValues`.
  */
 export async function loadMutationQueue({ userId, storage, writer }) {
   const keyPrefix = getQueuePrefix(userId);
   const entriesBySequenceNumber = new Map();
   const entriesByDocumentId = new Map();
+  const unreadableKeys = [];
   let lastSequenceNumber = 0;
 
   const getKey = (entry) => keyPrefix + entry.sequenceNumber;
@@ -38,21 +47,29 @@ export async function loadMutationQueue({ userId, storage, writer }) {
   }
 
   function storeEntries(entries) {
-    if (entries.length === 0) return;
-    writer.setItems(entries.map((entry) => [getKey(entry), serializeValue(entry)]));
+    const items = entries.map((entry) => [getKey(entry), serializeValue(entry)]);
+    writer.writeItems(WRITE_STAGES.input, items);
+  }
+
+  function removeKeys(keys) {
+    const items = keys.map((key) => [key, null]);
+    writer.writeItems(WRITE_STAGES.progress, items);
   }
 
   const storedValues = await readValues(storage, keyPrefix);
   storedValues.sort((first, second) => Number(first.name) - Number(second.name));
   for (const { name, data } of storedValues) {
     lastSequenceNumber = Number(name);
-    if (data !== null) indexEntry(data);
+    if (isReadableEntry(data)) indexEntry(data);
+    else unreadableKeys.push(keyPrefix + name);
   }
 
   return {
     getEntriesFor,
     getEntry: (sequenceNumber) => entriesBySequenceNumber.get(sequenceNumber),
     listEntries: () => [...entriesBySequenceNumber.values()],
+    getUnreadableCount: () => unreadableKeys.length,
+    removeUnreadableValues: () => removeKeys(unreadableKeys.splice(0)),
 
     appendEntries(newEntries) {
       const entries = newEntries.map((entry) => {
@@ -71,10 +88,9 @@ export async function loadMutationQueue({ userId, storage, writer }) {
     },
 
     removeEntries(entries) {
-      if (entries.length === 0) return;
       entries.forEach(unindexEntry);
       entries.forEach(({ sequenceNumber }) => entriesBySequenceNumber.delete(sequenceNumber));
-      writer.removeItems(entries.map(getKey));
+      removeKeys(entries.map(getKey));
     },
   };
 }

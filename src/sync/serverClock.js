@@ -20,9 +20,16 @@ export function createServerClock({ backend, cache, clock }) {
   return {
     callFunction,
     now: () => clock.now() + offsetMs,
+    convertToDeviceTime: (serverTimeMs) => serverTimeMs - offsetMs,
 
     /** Returns a time that has certainly passed on the server, whatever the device's clock says. */
     getLastReportedTime: () => lastReportedTimeMs,
+
+    /** Measures the offset unless a response did within `maxAgeMs`. Rejects if the request fails. */
+    async refreshOffset(maxAgeMs) {
+      const ageMs = Math.abs(clock.now() + offsetMs - lastReportedTimeMs);
+      if (ageMs > maxAgeMs) await callFunction('getServerTime', {});
+    },
 
     /** Resolves to whether the server answered. The previous estimate stands if it did not. */
     async synchronizeClock() {

@@ -12,7 +12,7 @@ export function serializeValue(data) {
 /** Returns null for a value that is corrupt or has an unknown format version. */
 function parseValue(text) {
   try {
-    const { formatVersion, data } = JSON.parse(text);
+    const { formatVersion, data = null } = JSON.parse(text);
     return formatVersion === FORMAT_VERSION ? data : null;
   } catch {
     return null;

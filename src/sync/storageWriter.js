@@ -1,53 +1,79 @@
 import { createBackoff } from './backoff';
 
 /**
- * Writes to `storage` strictly in call order. A failed write is retried and holds back later ones,
- * so storage never has a cursor without its documents or a dequeue without its result.
+ * A flush stores these stages in order and stops at the first failure. A cache that does not fit
+ * therefore never holds back the user's input, and storage never has `progress` (a cursor or a
+ * dequeue) without the documents that it implies.
  */
+export const WRITE_STAGES = { input: 0, documents: 1, progress: 2 };
+
+/** Buffers the latest write to each key of `storage`, and retries a failed flush with backoff. */
 export function createStorageWriter({ storage, onStatusChange }) {
-  const pendingWrites = [];
+  const pendingWritesByKey = new Map();
   const backoff = createBackoff(flushWrites);
   let lastFlush = Promise.resolve(true);
-  let hasFailed = false;
+  let isFlushScheduled = false;
+  let hasStorageError = false;
   let isClosed = false;
 
-  async function runPendingWrites() {
-    const hadFailed = hasFailed;
-    try {
-      while (pendingWrites.length > 0) {
-        await pendingWrites[0]();
-        pendingWrites.shift();
-      }
-      hasFailed = false;
-      backoff.resetBackoff();
-    } catch {
-      hasFailed = true;
-      if (!isClosed) backoff.scheduleRetry();
+  async function storeStage(stage, allWrites) {
+    const writes = allWrites.filter((write) => write.stage === stage);
+    const items = writes.filter(({ text }) => text !== null).map(({ key, text }) => [key, text]);
+    const removedKeys = writes.filter(({ text }) => text === null).map(({ key }) => key);
+    if (items.length > 0) await storage.multiSet(items);
+    if (removedKeys.length > 0) await storage.multiRemove(removedKeys);
+    for (const write of writes) {
+      if (pendingWritesByKey.get(write.key) === write) pendingWritesByKey.delete(write.key);
     }
-    if (hasFailed !== hadFailed) onStatusChange({ hasStorageError: hasFailed });
-    return !hasFailed;
   }
 
-  /** Resolves to whether every write so far is stored. Never rejects. */
+  function recordOutcome(hasFailed) {
+    if (hasFailed && !isClosed) backoff.scheduleRetry();
+    else backoff.resetBackoff();
+    if (hasFailed === hasStorageError) return;
+    hasStorageError = hasFailed;
+    onStatusChange({ hasStorageError });
+  }
+
+  async function storePendingWrites() {
+    isFlushScheduled = false;
+    const writes = [...pendingWritesByKey.values()];
+    for (const stage of Object.values(WRITE_STAGES)) {
+      try {
+        await storeStage(stage, writes);
+      } catch {
+        recordOutcome(true);
+        return stage !== WRITE_STAGES.input;
+      }
+    }
+    recordOutcome(false);
+    return true;
+  }
+
+  /** Resolves to whether every `input` write so far is stored. Never rejects. */
   function flushWrites() {
-    lastFlush = lastFlush.then(runPendingWrites);
+    if (!isFlushScheduled) lastFlush = lastFlush.then(storePendingWrites);
+    isFlushScheduled = true;
     return lastFlush;
   }
 
-  async function scheduleWrite(runWrite) {
-    if (isClosed) return false;
-    pendingWrites.push(runWrite);
-    return flushWrites();
+  /** Each item is `[key, text]`. A `text` of null removes the key. */
+  function writeItems(stage, items) {
+    if (isClosed || items.length === 0) return;
+    items.forEach(([key, text]) => pendingWritesByKey.set(key, { stage, key, text }));
+    flushWrites();
   }
 
   return {
     flushWrites,
-    setItems: (items) => scheduleWrite(() => storage.multiSet(items)),
-    removeItems: (keys) => scheduleWrite(() => storage.multiRemove(keys)),
-    closeWriter() {
+    writeItems,
+
+    /** Makes a last attempt. Nothing is written afterwards, when another writer may own the keys. */
+    async closeWriter() {
       isClosed = true;
-      backoff.resetBackoff();
-      return flushWrites();
+      const isInputStored = await flushWrites();
+      pendingWritesByKey.clear();
+      return isInputStored;
     },
   };
 }

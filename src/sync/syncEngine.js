@@ -4,6 +4,7 @@ import { startCollectionListener } from './collectionListener';
 import { CACHED_COLLECTIONS, getCollectionQueries } from './collections';
 import { partitionEntries } from './dependencies';
 import { loadDocumentCache } from './documentCache';
+import { correctEditTimes, getMinEditTime } from './editTimes';
 import { createListenerRegistry } from './listenerRegistry';
 import { createLocalView } from './localView';
 import { loadMutationQueue } from './mutationQueue';
@@ -33,7 +34,7 @@ export async function openSyncEngine(options) {
   const view = createLocalView({ userId, cache, queue, onDocumentsChange });
   const serverClock = createServerClock({ backend, cache, clock });
   const registry = createListenerRegistry({ onStatusChange });
-  const sender = createQueueSender({ queue, sendBatch, onStatusChange });
+  const sender = createQueueSender({ queue, requestResults, onResults, onStatusChange });
   const syncedCollections = new Set();
 
   function reportQueueStatus() {
@@ -45,7 +46,8 @@ export async function openSyncEngine(options) {
         errorCode,
         target: view.resolveDocument(MUTATION_TYPES[mutation.type].collection, mutation.targetId),
       }));
-    onStatusChange({ pendingCount: entries.length, rejectedEdits });
+    const unreadableEditCount = queue.getUnreadableCount();
+    onStatusChange({ pendingCount: entries.length, rejectedEdits, unreadableEditCount });
   }
 
   function reportLoadedCollections() {
@@ -53,10 +55,13 @@ export async function openSyncEngine(options) {
     onStatusChange({ loadedCollections: CACHED_COLLECTIONS.filter(isLoaded) });
   }
 
-  async function sendBatch(batch) {
-    const mutations = batch.map(({ mutation }) => mutation);
+  async function requestResults(batch) {
+    const mutations = await correctEditTimes(batch, { clock, serverClock });
     const payload = { userId, deviceId, sentAt: clock.now(), mutations };
-    const { results } = await serverClock.callFunction('applyMutations', payload);
+    return (await serverClock.callFunction('applyMutations', payload)).results;
+  }
+
+  function onResults(batch, results) {
     if (!isOpen) return;
     const supersededResults = applyResults({ cache, queue, view }, batch, results);
     reportQueueStatus();
@@ -105,12 +110,14 @@ export async function openSyncEngine(options) {
      * Displays `edits` (`{type, targetId, fields, nextOccurrence?}`) at once and queues them.
      * Resolves to whether they are stored; if not, they stay in memory and storing is retried.
      */
-    enqueueEdits(edits) {
+    async enqueueEdits(edits) {
+      if (!isOpen) return false;
       // Each edit gets its own millisecond, so that sorting by creation time keeps their order.
       const firstEditTimeMs = clock.now() - edits.length + 1;
       const entries = edits.map(({ nextOccurrence, ...edit }, index) => {
         const mutation = { ...edit, id: createId(), updatedAt: firstEditTimeMs + index };
-        return redirectEntry({ mutation, nextOccurrence }, { cache, userId });
+        const minEditTimeMs = getMinEditTime(mutation, { cache, serverClock });
+        return redirectEntry({ mutation, minEditTimeMs, nextOccurrence }, { cache, userId });
       });
       queue.appendEntries(entries);
       view.publishEntries(entries);
@@ -126,6 +133,11 @@ export async function openSyncEngine(options) {
       const { blocked } = partitionEntries(queue.listEntries(), isDiscarded);
       queue.removeEntries(blocked);
       view.publishEntries(blocked);
+      reportQueueStatus();
+    },
+
+    discardUnreadableEdits() {
+      queue.removeUnreadableValues();
       reportQueueStatus();
     },
 

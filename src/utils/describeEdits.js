@@ -10,6 +10,8 @@ const REASONS = {
   [REJECTION_CODES.notAllowed]: "This change isn't possible on a shared list.",
   [REJECTION_CODES.sharedListFull]: SHARED_LIST_FULL_MESSAGE,
   [REJECTION_CODES.tooManySteps]: `A task can have up to ${MAX_STEP_COUNT} steps.`,
+  accountDeleted: 'This account has been deleted.',
+  accountDisabled: 'This account has been disabled.',
 };
 
 // The task's content is valid, and only its destination is unavailable.

@@ -16,10 +16,7 @@ const MAX_VISIBLE_EDIT_COUNT = 20;
 function RejectedEditCard({ edit }) {
   const { discardEdit, saveAsNewTask } = useSyncActions();
   const { title, details, reason, canSaveAsNewTask } = describeRejectedEdit(edit);
-  const recovery = useAsyncAction(async () => {
-    await saveAsNewTask(edit.target);
-    discardEdit(edit);
-  });
+  const recovery = useAsyncAction(() => saveAsNewTask(edit.target));
 
   return (
     <Card style={styles.card}>

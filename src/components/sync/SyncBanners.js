@@ -1,8 +1,10 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSaveFailure, useSyncActions } from '../../hooks/useSync';
+import { useUnreadableEditCount } from '../../hooks/useUnreadableEditCount';
 import { Banner } from '../../ui/Banner';
 import { SPACING } from '../../ui/theme';
+import { formatCount } from '../../utils/formatNumbers';
 import { OfflineStrip } from './OfflineStrip';
 import { RejectedEditsSheet } from './RejectedEditsSheet';
 
@@ -28,13 +30,29 @@ function RetryBanner({ saveFailure }) {
   );
 }
 
-/** The offline strip and the retry banner, each with a bottom margin. Usually renders nothing. */
+function UnreadableEditsBanner() {
+  const { discardUnreadableEdits } = useSyncActions();
+  const editCount = useUnreadableEditCount();
+  if (editCount === 0) return null;
+  return (
+    <Banner
+      tone="danger"
+      icon="circleAlert"
+      message={`Couldn't read ${formatCount(editCount, 'change')} saved on this phone. Check your latest edits.`}
+      actions={[{ label: 'Dismiss', onPress: discardUnreadableEdits }]}
+      style={styles.banner}
+    />
+  );
+}
+
+/** The offline strip and the failure banners, each with a bottom margin. Usually renders nothing. */
 export function SyncBanners() {
   const saveFailure = useSaveFailure();
   return (
     <>
       <OfflineStrip style={styles.banner} />
       {saveFailure && <RetryBanner key={saveFailure} saveFailure={saveFailure} />}
+      <UnreadableEditsBanner />
     </>
   );
 }
