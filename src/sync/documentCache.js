@@ -107,7 +107,7 @@ export async function loadDocumentCache({ userId, storage, writer }) {
     setCursor(collection, cursor) {
       if (cursors[collection] === cursor) return;
       cursors[collection] = cursor;
-      storeCursors(WRITE_STAGES.cursors);
+      storeCursors(WRITE_STAGES.progress);
     },
   };
 }
