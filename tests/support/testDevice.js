@@ -1,4 +1,4 @@
-import { cleanup, render, screen, userEvent } from '@testing-library/react-native';
+import { cleanup, render, screen } from '@testing-library/react-native';
 import { deleteApp } from 'firebase/app';
 import { getReactNativePersistence } from 'firebase/auth';
 import { setLogLevel } from 'firebase/firestore';
@@ -11,6 +11,7 @@ import { createAuthService } from '../../src/services/authService';
 import { createBackend } from '../../src/services/backend';
 import { createMemoryStorage } from './memoryStorage';
 import { setServiceReachable } from './testNetwork';
+import { pressButton } from './userActions';
 
 // Firestore logs every connection failure, and tests cause them on purpose.
 setLogLevel('silent');
@@ -117,7 +118,7 @@ export async function startSignedInApp(
   device = createTestDevice(testUser.googleAccount),
 ) {
   device.startApp();
-  await userEvent.press(await screen.findByRole('button', { name: 'Continue with Google' }));
+  await pressButton('Continue with Google');
   await screen.findByRole('heading', { name: 'To-Do' });
   return device;
 }
