@@ -1,1 +1,7 @@
-export const wall = { tabs: [], screens: [], overlays: [] };
+import { WallScreen } from '../../components/wall/WallScreen';
+
+export const wall = {
+  tabs: [{ name: 'Wall', title: 'Wall', icon: 'image', component: WallScreen }],
+  screens: [],
+  overlays: [],
+};

@@ -1,0 +1,52 @@
+import { getTileCount, getTotalCost } from '@focus-buddy-do/functions/domain/wall';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Button } from '../../ui/Button';
+import { ButtonRow } from '../../ui/ButtonRow';
+import { Sheet } from '../../ui/Sheet';
+import { SPACING } from '../../ui/theme';
+import { formatCount } from '../../utils/formatNumbers';
+import { FRAME_ASPECT_RATIO, getFittedWidth } from '../../utils/wallGeometry';
+import { FramedPoster } from './FramedPoster';
+
+const WINDOW_HEIGHT_SHARE = 0.53;
+
+/** A hung poster at full size, with the tap equivalents of dragging and long-pressing it. */
+export function PosterSheet({ build, isEditable, onMove, onTakeDown, onClose }) {
+  const { width, height } = useWindowDimensions();
+  const maxSize = { width: width - 2 * SPACING.gutter, height: height * WINDOW_HEIGHT_SHARE };
+  const subtitle = `${formatCount(getTileCount(build), 'tile')} · built with ${formatCount(getTotalCost(build), 'Block')}`;
+
+  function selectAction(runAction) {
+    onClose();
+    runAction(build);
+  }
+
+  return (
+    <Sheet title={build.title} subtitle={subtitle} onClose={onClose}>
+      <View accessible role="img" aria-label={build.title} style={styles.poster}>
+        <FramedPoster
+          posterId={build.posterId}
+          width={getFittedWidth(maxSize, FRAME_ASPECT_RATIO)}
+        />
+      </View>
+      <ButtonRow>
+        <Button
+          label="Move"
+          variant="soft"
+          disabled={!isEditable}
+          onPress={() => selectAction(onMove)}
+        />
+        <Button
+          label="Take down"
+          variant="outline"
+          disabled={!isEditable}
+          onPress={() => selectAction(onTakeDown)}
+        />
+      </ButtonRow>
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  poster: { alignSelf: 'center', marginBottom: SPACING.md },
+});

@@ -1,0 +1,124 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import { startSignedInApp } from '../support/testDevice';
+import { createTestUser } from '../support/testUsers.mjs';
+import { storeBuild } from '../support/testWall.mjs';
+import { pressButton } from '../support/userActions';
+import { findButton, openWallSection, storeTestPosters } from '../support/wallScreen';
+
+let user;
+
+beforeAll(storeTestPosters);
+beforeEach(async () => {
+  user = await createTestUser();
+});
+
+async function openMarket() {
+  const device = await startSignedInApp(user);
+  await openWallSection('Market');
+  return device;
+}
+
+/** Passes each snapshot of the posters listener to `handleSnapshot(snapshot, {onChange, onError})`. */
+function interceptPosterSnapshots({ services: { backend } }, handleSnapshot) {
+  const { subscribeToQuery } = backend;
+  return jest.spyOn(backend, 'subscribeToQuery').mockImplementation((query, onChange, onError) => {
+    const interceptSnapshot = (snapshot) => handleSnapshot(snapshot, { onChange, onError });
+    return subscribeToQuery(
+      query,
+      query.path === 'posters' ? interceptSnapshot : onChange,
+      onError,
+    );
+  });
+}
+
+it('lists only the active posters, with their terms', async () => {
+  await openMarket();
+
+  expect(await screen.findByLabelText('Peak, 6 tiles, 1 Block per tile')).toBeOnTheScreen();
+  expect(screen.queryByText('Old Harbour')).not.toBeOnTheScreen();
+});
+
+it('exchanges a build that has no tile placed', async () => {
+  await storeBuild(user, 'test-pond', 0);
+  await openMarket();
+
+  await pressButton('Select: Peak');
+
+  expect(await screen.findByRole('heading', { name: 'Peak' })).toBeOnTheScreen();
+});
+
+it('locks the other posters once a tile is placed', async () => {
+  await storeBuild(user, 'test-pond', 1);
+
+  await openMarket();
+
+  expect(await screen.findByText('1 of 4 placed')).toBeOnTheScreen();
+  expect(screen.getAllByText('Finish your build first')[0]).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Select: Peak' })).not.toBeOnTheScreen();
+});
+
+it('starts a new build of a finished poster', async () => {
+  await storeBuild(user, 'test-pond');
+  await openMarket();
+  await screen.findByText('Finished');
+
+  await pressButton('Build again: Pond');
+
+  expect(await screen.findByText('0 of 4 tiles')).toBeOnTheScreen();
+});
+
+it('displays a skeleton until the posters arrive', async () => {
+  interceptPosterSnapshots(await startSignedInApp(user), () => {});
+
+  await openWallSection('Market');
+
+  expect(await screen.findByRole('progressbar', { name: 'Loading posters' })).toBeOnTheScreen();
+});
+
+it('displays the empty state for an empty catalogue', async () => {
+  interceptPosterSnapshots(await startSignedInApp(user), (snapshot, { onChange }) =>
+    onChange({ ...snapshot, changedDocuments: [] }),
+  );
+
+  await openWallSection('Market');
+
+  expect(await screen.findByRole('heading', { name: 'No posters yet' })).toBeOnTheScreen();
+});
+
+it('recovers from a listener error', async () => {
+  const interception = interceptPosterSnapshots(await startSignedInApp(user), (_, { onError }) =>
+    onError(new Error('resource-exhausted')),
+  );
+  await openWallSection('Market');
+  await screen.findByRole('heading', { name: "Couldn't load the posters" });
+  interception.mockRestore();
+
+  await pressButton('Retry');
+
+  expect(await findButton('Select: Pond')).toBeOnTheScreen();
+});
+
+it('disables Select while offline', async () => {
+  const device = await openMarket();
+  await findButton('Select: Pond');
+
+  device.setOnline(false);
+
+  expect(await screen.findByText("You're offline")).toBeOnTheScreen();
+  expect(await findButton('Select: Pond')).toBeDisabled();
+});
+
+it('does not download a cached poster again after a restart', async () => {
+  const device = await openMarket();
+  await findButton('Select: Pond');
+  await device.restartApp();
+  const snapshots = [];
+  interceptPosterSnapshots(device, (snapshot) => snapshots.push(snapshot));
+
+  await openWallSection('Market');
+  await waitFor(() => expect(snapshots.at(-1)).toMatchObject({ isFromCache: false }));
+
+  const downloadedPosters = snapshots.flatMap(({ changedDocuments }) => changedDocuments);
+  expect(downloadedPosters.map(({ id }) => id)).not.toContain('test-pond');
+  expect(await findButton('Select: Pond')).toBeOnTheScreen();
+});
