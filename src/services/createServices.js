@@ -19,7 +19,7 @@ export function createServices() {
   const auth = initializeAuth(app, { persistence: getReactNativePersistence(AsyncStorage) });
   return {
     auth: createAuthService({ auth, requestGoogleIdToken }),
-    backend: createBackend({ firestore: getFirestore(app), functions: getFunctions(app) }),
+    backend: createBackend({ auth, firestore: getFirestore(app), functions: getFunctions(app) }),
     DateTimePicker,
     files: fileService,
     network: createNetworkService(),
