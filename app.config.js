@@ -52,6 +52,8 @@ module.exports = function createAppConfig() {
       adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: '#0E4F55' },
       // A restored backup would give two phones the same device id and mutation queue.
       allowBackup: false,
+      // Without it, Android 12 and later deliver reminders late.
+      permissions: ['android.permission.SCHEDULE_EXACT_ALARM'],
       blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
     },
     plugins: [

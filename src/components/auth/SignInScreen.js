@@ -10,6 +10,7 @@ import { Screen } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
 import { SPACING } from '../../ui/theme';
 import { CommunityRulesLink } from '../common/CommunityRulesLink';
+import { SignOutNotice } from '../settings/SignOutNotice';
 
 const BENEFITS = [
   { icon: 'listChecks', text: 'Plan your day in seconds' },
@@ -22,6 +23,7 @@ export function SignInScreen() {
   const isShortScreen = useWindowDimensions().height < 700;
   const footer = (
     <>
+      <SignOutNotice />
       {error && <Banner tone="danger" icon="circleAlert" message="Sign-in failed, try again" />}
       <Button
         label="Continue with Google"
