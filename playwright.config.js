@@ -1,21 +1,9 @@
 const { defineConfig } = require('@playwright/test');
-const which = require('which');
 const { PORTS } = require('./dev/emulatorSettings');
 const { LOCAL_ENVIRONMENT } = require('./dev/localEnvironment');
+const { getLaunchOptions } = require('./tests/browser/launchOptions');
 
 Object.assign(process.env, LOCAL_ENVIRONMENT);
-
-const CHROMIUM_COMMANDS = ['chromium', 'chromium-browser', 'google-chrome'];
-
-function findChromium() {
-  const executablePath =
-    process.env.CHROMIUM_PATH ??
-    CHROMIUM_COMMANDS.map((command) => which.sync(command, { nothrow: true })).find(Boolean);
-  if (!executablePath) {
-    throw new Error(`None of ${CHROMIUM_COMMANDS.join(', ')} is on PATH; set CHROMIUM_PATH`);
-  }
-  return executablePath;
-}
 
 const baseURL = `http://localhost:${PORTS.metro}`;
 
@@ -32,14 +20,7 @@ module.exports = defineConfig({
     locale: 'en-GB',
     actionTimeout: 30_000,
     screenshot: 'only-on-failure',
-    launchOptions: {
-      executablePath: findChromium(),
-      // Only loopback resolves: Firestore requests a connectivity image after a transport error.
-      args: [
-        '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE localhost, EXCLUDE 127.0.0.1',
-        '--disable-quic',
-      ],
-    },
+    launchOptions: getLaunchOptions(),
   },
   projects: [
     { name: 'e2e', testDir: 'tests/e2e' },

@@ -1,10 +1,13 @@
-// Usage: node dev/runWithEmulators.mjs <command> [arguments]
+// Usage: node dev/runWithEmulators.mjs [--extra-functions <directory>] <command> [arguments]
 // Starts the Auth, Firestore and Functions emulators, runs the command and stops them.
 import { spawn } from 'node:child_process';
 import { readFileSync, writeFileSync } from 'node:fs';
 import { quote } from 'shell-quote';
 import { HOST, PORT_OFFSET, PROJECT_ID } from './emulatorSettings.js';
 import { LOCAL_ENVIRONMENT } from './localEnvironment.js';
+
+const command = process.argv.slice(2);
+const [, extraFunctionsDirectory] = command[0] === '--extra-functions' ? command.splice(0, 2) : [];
 
 /** Writes a copy of firebase.json with HOST and PORT_OFFSET applied, and returns its path. */
 function writeEmulatorConfig() {
@@ -13,6 +16,14 @@ function writeEmulatorConfig() {
     if (key === 'port' || key === 'websocketPort') return value + PORT_OFFSET;
     return value;
   });
+  if (extraFunctionsDirectory) {
+    const extraFunctions = {
+      ...config.functions,
+      codebase: 'extra',
+      source: extraFunctionsDirectory,
+    };
+    config.functions = [config.functions, extraFunctions];
+  }
   const configPath = `firebase.offset-${PORT_OFFSET}.json`;
   writeFileSync(configPath, JSON.stringify(config));
   return configPath;
@@ -26,7 +37,7 @@ const firebaseProcess = spawn(
     '--log-verbosity=QUIET',
     `--project=${PROJECT_ID}`,
     `--config=${writeEmulatorConfig()}`,
-    quote(process.argv.slice(2)),
+    quote(command),
   ],
   { stdio: 'inherit', env: { ...process.env, ...LOCAL_ENVIRONMENT } },
 );
