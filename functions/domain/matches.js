@@ -36,7 +36,7 @@ export function getProfilesByUserId(users) {
 }
 
 /** Returns a pending match between the two user documents in `users`. */
-export function createMatchDocument({ id, users, topic, createdAt }) {
+export function createMatchDocument({ id, users, topic, inviteCode = null, createdAt }) {
   const memberIds = users.map((user) => user.id);
   return {
     id,
@@ -46,6 +46,7 @@ export function createMatchDocument({ id, users, topic, createdAt }) {
     memberIds,
     profiles: getProfilesByUserId(users),
     topic,
+    inviteCode,
     state: 'pending',
     acceptedA: false,
     acceptedB: false,

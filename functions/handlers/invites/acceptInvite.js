@@ -73,6 +73,7 @@ async function redeemInvite(transaction, context, inviteCode) {
     id: randomUUID(),
     users,
     topic: invite.topic,
+    inviteCode,
     createdAt: clock.now(),
   });
   activateMatch(transaction, context, { match, users });

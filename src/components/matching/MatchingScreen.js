@@ -19,15 +19,13 @@ export function MatchingScreen({ navigation }) {
   const match = useMatch(matchId);
   const { discoverable } = useProfile();
   const isAtMatchLimit = useIsAtMatchLimit();
-
-  // A response can name a match before the listener delivers it, so both steps wait for the cache.
   const hasOffer = status === pending || status === matched;
-  const isConversationReady = status === matched && Boolean(match?.activatedAt);
 
   useEffect(() => {
-    if (isConversationReady) navigation.replace('Conversation', { matchId });
-  }, [isConversationReady, matchId, navigation]);
+    if (status === matched) navigation.replace('Conversation', { matchId });
+  }, [status, matchId, navigation]);
 
+  // A response can name a match before the listener delivers it.
   if (hasOffer && match) {
     return (
       <OfferStep key={matchId} match={match} onRespond={respondToMatch} onCancel={cancelSearch} />

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { clamp } from 'react-native-reanimated';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { usePartner } from '../../hooks/usePartner';
+import { useScreenWakeLock } from '../../hooks/useScreenWakeLock';
 import { useServerTime } from '../../hooks/useServerTime';
 import { useUserId } from '../../hooks/useSession';
 import { useIsOffline } from '../../hooks/useSync';
@@ -34,6 +35,7 @@ function ResponseCountdown({ respondBy, isWaiting }) {
 
 /** A pending match, before and after the user accepts it. */
 export function OfferStep({ match, onRespond, onCancel }) {
+  useScreenWakeLock();
   const partner = usePartner(match.id);
   const isWaiting = hasAccepted(match, useUserId());
   const isOffline = useIsOffline();

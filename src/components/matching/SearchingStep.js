@@ -1,6 +1,7 @@
 import { SEARCH_STATUSES, TIMEZONE_WIDENING_MS } from '@focus-buddy-do/functions/domain/matching';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useProfile } from '../../hooks/useProfile';
+import { useScreenWakeLock } from '../../hooks/useScreenWakeLock';
 import { useServerTime } from '../../hooks/useServerTime';
 import { useIsOffline } from '../../hooks/useSync';
 import { Button } from '../../ui/Button';
@@ -37,6 +38,8 @@ function SearchProgress({ enqueuedAt }) {
 }
 
 export function SearchingStep({ search, onCancel }) {
+  // A locked phone stops polling, and the server then stops offering this user.
+  useScreenWakeLock();
   const profile = useProfile();
   const ringsSize = Math.min(MAX_RINGS_SIZE, useWindowDimensions().height * 0.38);
   return (

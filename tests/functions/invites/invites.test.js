@@ -58,6 +58,12 @@ describe('acceptInvite', () => {
     ]);
   });
 
+  it('stores the code on the match, by which the inviter recognizes it', async () => {
+    const { matchId } = await acceptInvite(invitee, { inviteCode });
+
+    expect(await server.readDocument(`matches/${matchId}`)).toMatchObject({ inviteCode });
+  });
+
   it('accepts a lowercase code with spaces', async () => {
     const typedCode = [...inviteCode.toLowerCase()].join(' ');
 
