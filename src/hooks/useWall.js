@@ -74,3 +74,9 @@ export function useWallLayout() {
 export function useStartingPosterId() {
   return usePendingRequests().find(({ name }) => name === 'startBuild')?.payload.posterId;
 }
+
+export function useIsHangPending(buildId) {
+  return usePendingRequests().some(
+    ({ name, payload }) => name === 'assignWallSlot' && payload.buildId === buildId,
+  );
+}

@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { startSignedInApp } from '../support/testDevice';
 import { createTestUser } from '../support/testUsers.mjs';
 import { storeBuild } from '../support/testWall.mjs';
@@ -53,7 +53,7 @@ it('locks the other posters once a tile is placed', async () => {
   await openMarket();
 
   expect(await screen.findByText('1 of 4 placed')).toBeOnTheScreen();
-  expect(screen.getAllByText('Finish your build first')[0]).toBeOnTheScreen();
+  expect(screen.getAllByText('One build at a time')[0]).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: 'Select: Peak' })).not.toBeOnTheScreen();
 });
 
@@ -91,9 +91,10 @@ it('recovers from a listener error', async () => {
   );
   await openWallSection('Market');
   await screen.findByRole('heading', { name: "Couldn't load the posters" });
+  const retryButton = await findButton('Retry');
   interception.mockRestore();
 
-  await pressButton('Retry');
+  fireEvent.press(retryButton);
 
   expect(await findButton('Select: Pond')).toBeOnTheScreen();
 });

@@ -1,4 +1,4 @@
-import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { startSignedInApp } from '../support/testDevice';
 import { setServiceReachable } from '../support/testNetwork';
 import { createTestUser } from '../support/testUsers.mjs';
@@ -80,7 +80,7 @@ describe('with two hung posters', () => {
   });
 
   it('restores a long-pressed poster to its slot with Undo', async () => {
-    await userEvent.longPress(await findButton('Spot 2: Peak'), { duration: 600 });
+    fireEvent(await findButton('Spot 2: Peak'), 'longPress');
     await expectStoredWall({ 0: 'Pond' });
 
     await pressButton('Undo');

@@ -51,7 +51,7 @@ function PosterAction({ poster, build, finishedCount, isLocked, onOpenBuild }) {
       <View style={styles.lockedNote}>
         <Icon name="lock" size={16} color="textMuted" />
         <Text variant="badge" weight="medium" color="textMuted" style={styles.lockedText}>
-          Finish your build first
+          One build at a time
         </Text>
       </View>
     );
@@ -89,7 +89,7 @@ export function PosterCard(props) {
         </Text>
         <View style={styles.terms}>
           <Text variant="caption" color="textMuted">
-            {tileCountText} ·
+            {tileCountText}
           </Text>
           <View style={styles.cost}>
             <BlockIcon size={14} />
@@ -109,7 +109,7 @@ const useStyles = createThemedStyles((colors) => ({
   card: { flexGrow: 1, gap: SPACING.sm, padding: SPACING.sm },
   image: { aspectRatio: POSTER_ASPECT_RATIO, borderRadius: RADIUS.card - SPACING.sm },
   details: { flexGrow: 1, paddingHorizontal: SPACING.xs },
-  terms: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.xs },
+  terms: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm },
   cost: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
   badge: {
     position: 'absolute',

@@ -1,7 +1,9 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { getShelfClearance, Shelf } from '../../ui/artwork/Shelf';
 import { createThemedStyles, RADIUS } from '../../ui/theme';
+import { useRaisedToasts } from '../../ui/toastClearance';
 import { getSlotRects } from '../../utils/wallGeometry';
 import { DraggedPoster } from './DraggedPoster';
 import { PosterSheet } from './PosterSheet';
@@ -11,13 +13,14 @@ import { useWallArrangement } from './useWallArrangement';
 import { WallSlot } from './WallSlot';
 import { TRAY_HEIGHT, WallTray } from './WallTray';
 
-const MIN_HEIGHT_FOR_FULL_SHELF = 500;
+const MIN_HEIGHT_FOR_FULL_SHELF = 520;
 
 /** The slots, the shelf and the tray, scaled to `size` so that a drag never has to scroll. */
 export function WallBoard({ size }) {
   const styles = useStyles();
   const { slotBuilds, trayBuilds, selectedBuild, isEditable, ...wall } = useWallArrangement();
   const [viewedBuild, setViewedBuild] = useState(null);
+  useRaisedToasts(useIsFocused() ? TRAY_HEIGHT : 0);
 
   const isCompact = size.height < MIN_HEIGHT_FOR_FULL_SHELF;
   const trayTop = size.height - TRAY_HEIGHT;

@@ -4,7 +4,7 @@ import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { Icon } from '../../ui/Icon';
 import { createThemedStyles } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
-import { FramedPoster } from './FramedPoster';
+import { HungPoster } from './HungPoster';
 
 /** While `selectedBuild` waits for a slot, every slot is highlighted as a target for it. */
 export function WallSlot({
@@ -45,9 +45,7 @@ export function WallSlot({
           style={[styles.target, !build && !isTarget && styles.emptyTarget]}
         >
           {build && (
-            <View style={isMoving && styles.movingPoster}>
-              <FramedPoster posterId={build.posterId} width={rect.width} />
-            </View>
+            <HungPoster key={build.id} build={build} width={rect.width} isDimmed={isMoving} />
           )}
           {!build && isTarget && <Icon name="plus" color="primary" />}
         </Touchable>
@@ -74,5 +72,4 @@ const useStyles = createThemedStyles((colors) => ({
     borderStyle: 'dashed',
     borderColor: colors.borderStrong,
   },
-  movingPoster: { opacity: 0.3 },
 }));

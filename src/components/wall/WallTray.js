@@ -1,4 +1,4 @@
-import { ScrollView, View } from 'react-native';
+import { FlatList, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { useSharedValue } from 'react-native-reanimated';
 import { createThemedStyles, MIN_TOUCH_SIZE, SPACING } from '../../ui/theme';
@@ -12,6 +12,8 @@ const ITEM_GAP = SPACING.sm;
 const VISIBLE_ITEM_COUNT = 2.4;
 // Horizontal movement scrolls the tray, so only vertical movement starts a drag.
 const DRAG_ACTIVATION_RANGE = [-8, 8];
+
+const ItemSeparator = () => <View style={{ width: ITEM_GAP }} />;
 
 function TrayPoster({ build, index, top, scrollOffset, isSelected, isEditable, drag, onPress }) {
   const styles = useStyles();
@@ -47,26 +49,26 @@ export function WallTray({ builds, selectedBuild, children, ...itemProps }) {
   const scrollOffset = useSharedValue(0);
   return (
     <View style={styles.tray}>
-      <ScrollView
+      <FlatList
         horizontal
+        data={builds}
+        renderItem={({ item, index }) => (
+          <TrayPoster
+            build={item}
+            index={index}
+            scrollOffset={scrollOffset}
+            isSelected={item === selectedBuild}
+            {...itemProps}
+          />
+        )}
+        ItemSeparatorComponent={ItemSeparator}
+        windowSize={5}
         alwaysBounceHorizontal={false}
         showsHorizontalScrollIndicator={false}
-        scrollEventThrottle={16}
         onScroll={({ nativeEvent }) => scrollOffset.set(nativeEvent.contentOffset.x)}
         style={[styles.scroller, builds.length > 0 && styles.filledScroller]}
         contentContainerStyle={styles.items}
-      >
-        {builds.map((build, index) => (
-          <TrayPoster
-            key={build.id}
-            build={build}
-            index={index}
-            scrollOffset={scrollOffset}
-            isSelected={build === selectedBuild}
-            {...itemProps}
-          />
-        ))}
-      </ScrollView>
+      />
       {children}
     </View>
   );
@@ -85,7 +87,7 @@ const useStyles = createThemedStyles((colors) => ({
     maxWidth: VISIBLE_ITEM_COUNT * (ITEM_SIZE.width + ITEM_GAP),
   },
   filledScroller: { marginRight: SPACING.md },
-  items: { alignItems: 'center', gap: ITEM_GAP },
+  items: { alignItems: 'center' },
   item: { ...ITEM_SIZE, borderRadius: 6 },
   selectedItem: { padding: 2, borderWidth: 2, borderColor: colors.primary },
   draggedItem: { opacity: 0.3 },

@@ -18,7 +18,7 @@ export function useWallArrangement() {
   const clearSelection = () => setSelectedBuildId(null);
 
   function selectBuild(build) {
-    // A toast would cover the tray's instructions and its Cancel button.
+    // On a small screen a toast would cover the last row of slots.
     hideToast();
     setSelectedBuildId(build.id);
     AccessibilityInfo.announceForAccessibility(`Choose a spot for ${build.title}`);
