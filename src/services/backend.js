@@ -32,7 +32,7 @@ function readDocument(documentSnapshot) {
  * `{path, where?: [[field, operator, value]], orderBy?: [field, direction], limit?, after?}`, where
  * `after` is the last document of the previous page.
  */
-export function createBackend({ firestore, functions }) {
+export function createBackend({ auth, firestore, functions }) {
   function buildQuery(description) {
     const constraints = (description.where ?? []).map((filter) => where(...filter));
     if (description.orderBy) constraints.push(orderBy(...description.orderBy));
@@ -49,7 +49,14 @@ export function createBackend({ firestore, functions }) {
     /** A refusal rejects with `error.details.errorCode`; a transport failure has no `details`. */
     async callFunction(name, payload) {
       const sendRequest = httpsCallable(functions, name, { timeout: CALLABLE_TIMEOUT_MS });
-      return (await sendRequest(payload)).data;
+      try {
+        return (await sendRequest(payload)).data;
+      } catch (error) {
+        if (error.code !== 'functions/unauthenticated' || !auth.currentUser) throw error;
+        // The SDK judges a token's expiry by the device's clock, which can be wrong.
+        await auth.currentUser.getIdToken(true);
+        return (await sendRequest(payload)).data;
+      }
     },
 
     /** Reports `{changedDocuments, removedIds, isFromCache}` and returns the stop function. */

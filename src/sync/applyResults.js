@@ -19,6 +19,23 @@ function getResultDocuments({ entry, result }) {
   return isConfirmed ? [result.document, entry.nextOccurrence] : [result.document];
 }
 
+/**
+ * After a split, a next occurrence gets another id than the device predicted. Points the edits of
+ * the predicted task at the actual one, and returns their previous entries.
+ */
+function retargetOccurrenceEdits(queue, { entry, result }) {
+  const predictedId = entry.nextOccurrence?.id;
+  const targetId = result.document?.nextOccurrenceId;
+  if (!predictedId || !targetId || predictedId === targetId) return [];
+  const edits = queue
+    .getEntriesFor(predictedId)
+    .filter(({ mutation }) => mutation.targetId === predictedId);
+  queue.replaceEntries(
+    edits.map((edit) => ({ ...edit, mutation: { ...edit.mutation, targetId } })),
+  );
+  return edits;
+}
+
 /** A mutation that failed only because a create in its batch did stays queued, unmarked. */
 function omitDependentRejections(outcomes) {
   const rejectedEntries = new Set(outcomes.filter(staysQueued).map(({ entry }) => entry));
@@ -55,7 +72,16 @@ export function applyResults({ cache, queue, view }, batch, results) {
       result: results[index],
     }))
     .filter(({ entry }) => entry !== undefined);
-  const outcomes = omitDependentRejections(allOutcomes);
+  // A retargeted entry is sent again, so its result in this batch is ignored.
+  const retargetedEntries = allOutcomes.flatMap((outcome) =>
+    retargetOccurrenceEdits(queue, outcome),
+  );
+  view.publishEntries(
+    retargetedEntries.map(({ sequenceNumber }) => queue.getEntry(sequenceNumber)),
+  );
+  const outcomes = omitDependentRejections(
+    allOutcomes.filter(({ entry }) => !retargetedEntries.includes(entry)),
+  );
 
   const cacheChanges = CACHED_COLLECTIONS.map((collection) => {
     const documents = outcomes
@@ -73,6 +99,6 @@ export function applyResults({ cache, queue, view }, batch, results) {
   queue.removeEntries(finished.map(({ entry }) => entry));
 
   cacheChanges.forEach(({ collection, ids }) => view.publishDocuments(collection, ids));
-  view.publishEntries(outcomes.map(({ entry }) => entry));
+  view.publishEntries(outcomes.map(({ entry }) => entry).concat(retargetedEntries));
   return finished.map(({ result }) => result).filter(({ status }) => status !== 'applied');
 }

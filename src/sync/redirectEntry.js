@@ -1,4 +1,4 @@
-import { deriveCopyId, deriveNextOccurrenceId } from '@focus-buddy-do/functions/domain/ids';
+import { deriveCopyId } from '@focus-buddy-do/functions/domain/ids';
 
 /**
  * Points a queue entry at the user's private copy if unmatching has split its list or task.
@@ -21,7 +21,6 @@ export function redirectEntry(entry, { cache, userId }) {
     mutation: { ...mutation, targetId, fields },
     nextOccurrence: nextOccurrence && {
       ...nextOccurrence,
-      id: deriveNextOccurrenceId(targetId),
       listId: redirectId(nextOccurrence.listId),
     },
   };

@@ -60,3 +60,34 @@ it('stores the redirect under the same mutation id', async () => {
 
   expect(engine.backend.batches).toMatchObject([[{ id: 'mutation1', targetId: TASK_COPY_ID }]]);
 });
+
+describe('an edit of a predicted next occurrence', () => {
+  beforeEach(() => {
+    const nextOccurrence = createTask({ id: 'predicted', revision: 0 });
+    return engine.enqueueEdits([
+      { ...createUpdate({ done: true }), nextOccurrence },
+      createUpdate({ title: 'Read ch. 4' }, 'predicted'),
+    ]);
+  });
+
+  it('is displayed in the private list', async () => {
+    await deliverSplit();
+
+    expect(engine.getTask('predicted')).toMatchObject({
+      listId: LIST_COPY_ID,
+      title: 'Read ch. 4',
+    });
+  });
+
+  it("is sent again to the private copy's next occurrence", async () => {
+    const document = createTask({ id: TASK_COPY_ID, nextOccurrenceId: 'actual' });
+    engine.backend.getResult = ({ targetId }) =>
+      targetId === 'predicted'
+        ? { status: 'rejected', errorCode: 'notFound' }
+        : { status: 'applied', document };
+
+    await engine.sendEdits();
+
+    expect(engine.listSentTargetIds()).toEqual([['task', 'predicted'], ['actual']]);
+  });
+});

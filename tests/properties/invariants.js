@@ -123,7 +123,7 @@ function assertDeletionPersists(trace) {
     deletedTasks.flatMap(({ id }) => listAliases(id)).forEach((id) => deletedIds.add(id));
     const restorations = newMutations.filter(({ type }) => type === 'restoreTask');
     const allowedIds = new Set([
-      ...stateBefore.tasks.filter(({ deletedAt }) => !deletedAt).map(({ id }) => id),
+      ...stateBefore.tasks.flatMap(({ id, deletedAt }) => (deletedAt ? [] : listAliases(id))),
       ...restorations.flatMap(({ targetId }) => listAliases(targetId)),
     ]);
     const hasReappeared = ({ id, deletedAt }) =>

@@ -3,6 +3,7 @@ import { PORTS } from '../../dev/emulatorSettings';
 
 const nodeFetch = globalThis.fetch;
 const controllersByService = new Map();
+let isTokenExpired = false;
 
 // The SDK passes a Request to Firestore's stream and `method` with `signal` or `credentials` to a
 // callable. Test helpers use neither, and stay connected.
@@ -10,6 +11,7 @@ function getAppService(resource, options) {
   const url = resource.url ?? String(resource);
   if (url.includes('/channel?')) return 'firestore';
   if (url.includes(`:${PORTS.functions}/`) && 'credentials' in options) return 'functions';
+  if (url.includes('/v1/token?')) return 'tokenRefresh';
   return null;
 }
 
@@ -20,7 +22,22 @@ export function setServiceReachable(service, isReachable) {
     controllersByService.set(service, new AbortController());
 }
 
+/**
+ * Makes the callables refuse the app as unauthenticated until it refreshes its ID token. The
+ * Functions emulator does not check expiry, so the token is withheld from it instead.
+ */
+export function expireIdToken() {
+  isTokenExpired = true;
+}
+
+function removeToken({ headers: { Authorization, ...headers }, ...options }) {
+  return { ...options, headers };
+}
+
 globalThis.fetch = function fetchThroughTestNetwork(resource, options = {}) {
-  const controller = controllersByService.get(getAppService(resource, options));
-  return nodeFetch(resource, controller ? { ...options, signal: controller.signal } : options);
+  const service = getAppService(resource, options);
+  if (service === 'tokenRefresh') isTokenExpired = false;
+  const sentOptions = service === 'functions' && isTokenExpired ? removeToken(options) : options;
+  const controller = controllersByService.get(service);
+  return nodeFetch(resource, controller ? { ...sentOptions, signal: controller.signal } : options);
 };

@@ -4,6 +4,7 @@ import { updateProfile } from '../profile/updateProfile.js';
 import { readActiveUser } from '../support/users.js';
 import { startTimeSession } from '../timeSessions/startTimeSession.js';
 import { updateTimeSession } from '../timeSessions/updateTimeSession.js';
+import { throwBatchError } from './batchErrors.js';
 import { DocumentBuffer } from './DocumentBuffer.js';
 import { createList, deleteList, deleteListTasks, updateList } from './listMutations.js';
 import { parseMutations } from './parseMutations.js';
@@ -103,11 +104,13 @@ export async function applyMutations(context, payload) {
   const nowMs = clock.now();
   const mutations = parseMutations(payload, { userId, nowMs });
 
-  const results = await db.runTransaction(async (transaction) => {
-    const documents = new DocumentBuffer(db, transaction);
-    const batch = { db, transaction, documents, userId, nowMs, storedTaskCounts: new Map() };
-    return applyBatch(batch, mutations);
-  });
+  const results = await db
+    .runTransaction(async (transaction) => {
+      const documents = new DocumentBuffer(db, transaction);
+      const batch = { db, transaction, documents, userId, nowMs, storedTaskCounts: new Map() };
+      return applyBatch(batch, mutations);
+    })
+    .catch(throwBatchError);
 
   for (const [index, mutation] of mutations.entries()) {
     await runFollowUp(context, mutation, results[index]);

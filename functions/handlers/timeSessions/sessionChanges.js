@@ -21,7 +21,23 @@ export function selectChangeTime({ deviceTimestamp, editedAt, nowMs }) {
 /** Like changeSessionState, but never dates a change before the previous one. */
 function advanceSession(session, state, changedAt) {
   const lastChangedAt = session[TIMESTAMP_FIELD_BY_STATE[session.state]];
-  return changeSessionState(session, state, Math.max(changedAt, lastChangedAt));
+  const changedSession = changeSessionState(session, state, Math.max(changedAt, lastChangedAt));
+  if (session.state !== 'running' || state === 'running') return changedSession;
+  return { ...changedSession, lastRunEndedAt: changedSession[TIMESTAMP_FIELD_BY_STATE[state]] };
+}
+
+/** Returns `session` as running if its last run includes `timeMs` and has ended since. */
+export function revertLaterRunEnd(session, timeMs) {
+  const { startedAt, lastRunEndedAt } = session;
+  if (!(startedAt <= timeMs && timeMs < lastRunEndedAt)) return session;
+  return {
+    ...session,
+    state: 'running',
+    pausedAt: null,
+    endedAt: null,
+    beforeAutoStop: null,
+    accumulatedSec: session.accumulatedSec - Math.floor((lastRunEndedAt - startedAt) / 1000),
+  };
 }
 
 /** Returns `session` without its automatic stop, if it has one later than `timeMs`. */

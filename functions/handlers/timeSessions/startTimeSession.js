@@ -5,6 +5,7 @@ import { isAlreadyCreated, readTarget } from '../mutations/targets.js';
 import {
   autoStopSession,
   OPEN_SESSION_STATES,
+  revertLaterRunEnd,
   saveSession,
   selectChangeTime,
 } from './sessionChanges.js';
@@ -61,13 +62,16 @@ export async function startTimeSession(batch, { targetId, fields, edit }) {
   const startedAt = Math.max(requestedAt, ...sameDeviceStartTimes);
 
   for (const otherSession of otherSessions) {
-    if (otherSession.startedAt <= startedAt) {
-      await saveSession(batch, autoStopSession(otherSession, startedAt));
-    }
+    if (otherSession.startedAt > startedAt) continue;
+    // Another device's later pause or stop would otherwise count the overlap twice.
+    const isOwnChange = otherSession.fieldEdits?.state?.deviceId === deviceId;
+    const sessionAtStart = isOwnChange ? otherSession : revertLaterRunEnd(otherSession, startedAt);
+    await saveSession(batch, autoStopSession(sessionAtStart, startedAt));
   }
 
   const session = {
     ...createTimeSessionDocument({ id: targetId, userId, taskId, matchId, startedAt }),
+    lastRunEndedAt: null,
     fieldEdits: { firstStartedAt: edit },
   };
   const laterStartTimes = otherSessions

@@ -95,6 +95,29 @@ describe('an older start that syncs late', () => {
     expect((await phoneSession.readSession()).state).toBe('running');
   });
 
+  it.each([
+    ['stopped', ['stopped']],
+    ['paused', ['paused']],
+    ['stopped after a pause', ['paused', 'stopped']],
+  ])('counts its overlap with a session that was %s once', async (description, states) => {
+    for (const [index, state] of states.entries()) {
+      await phoneSession.sendState(state, `2027-01-12T11:3${index}Z`);
+    }
+
+    await tabletSession.sendStart('2027-01-12T11:20Z');
+    await tabletSession.sendState('stopped', '2027-01-12T11:40Z');
+
+    expect(await readFocusTime(phone)).toEqual({ totalSec: 2400, dateSec: 2400 });
+  });
+
+  it('does not shorten a session that the same device stopped before it', async () => {
+    await phoneSession.sendState('stopped', '2027-01-12T11:30Z');
+
+    await createSessionClient(phone, taskId).sendStart('2027-01-12T11:29:58Z');
+
+    expect((await phoneSession.readSession()).accumulatedSec).toBe(1800);
+  });
+
   it('records the time of its own queued changes', async () => {
     await tabletSession.sendStart('2027-01-12T10:00Z');
     await tabletSession.sendState('paused', '2027-01-12T10:10Z');

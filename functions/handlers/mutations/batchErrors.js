@@ -1,0 +1,19 @@
+import { GrpcStatus } from 'firebase-admin/firestore';
+import { error as logError } from 'firebase-functions/logger';
+import { HttpsError } from 'firebase-functions/v2/https';
+
+/**
+ * Rethrows the `error` of a batch's transaction. One that would recur on every attempt becomes the
+ * refusal `batchFailed`, on which the device isolates the mutation instead of retrying forever.
+ */
+export function throwBatchError(error) {
+  const isDeterministic =
+    error instanceof TypeError ||
+    error instanceof RangeError ||
+    error.code === GrpcStatus.INVALID_ARGUMENT;
+  if (!isDeterministic) throw error;
+  logError('applyMutations failed', error);
+  throw new HttpsError('internal', 'One of the mutations cannot be applied', {
+    errorCode: 'batchFailed',
+  });
+}

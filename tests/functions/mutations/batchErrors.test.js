@@ -1,0 +1,24 @@
+import { GrpcStatus } from 'firebase-admin/firestore';
+import { getErrorCode } from '../../support/matchFixtures';
+import { setUpTestServer } from '../../support/testServer';
+import { createUserDevice } from './testDevice';
+import { createPartners } from './testPartners';
+
+jest.mock('firebase-functions/logger');
+
+const server = setUpTestServer();
+
+it('refuses a batch that fails on inconsistent data with batchFailed', async () => {
+  const { alice, matchId, taskId } = await createPartners(server);
+  await server.db.doc(`matches/${matchId}`).delete();
+
+  expect(await getErrorCode(alice.completeTask(taskId))).toBe('batchFailed');
+});
+
+it('rethrows a transient Firestore error, so that the device retries', async () => {
+  const device = await createUserDevice(server);
+  const error = Object.assign(new Error('Unavailable'), { code: GrpcStatus.UNAVAILABLE });
+  jest.spyOn(server.db, 'runTransaction').mockRejectedValue(error);
+
+  await expect(device.createList()).rejects.toBe(error);
+});
