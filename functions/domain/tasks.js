@@ -63,15 +63,17 @@ const stepChangesSchema = lazy((stepChanges) => {
     .default(undefined);
 });
 
+const optionalDateSchema = string()
+  .nullable()
+  .test('date', '${path} must be a YYYY-MM-DD date', (date) => {
+    return typeof date !== 'string' || isCalendarDate(date);
+  });
+
 const taskShape = {
   listId: uuidSchema,
   title: createTextSchema({ label: 'Title', minLength: 1, maxLength: MAX_TITLE_LENGTH }),
   notes: createTextSchema({ label: 'Notes', maxLength: MAX_NOTES_LENGTH }),
-  dueDate: string()
-    .nullable()
-    .test('date', '${path} must be a YYYY-MM-DD date', (date) => {
-      return typeof date !== 'string' || isCalendarDate(date);
-    }),
+  dueDate: optionalDateSchema,
   reminderTime: string()
     .nullable()
     .matches(/^([01]\d|2[0-3]):[0-5]\d$/, '${path} must be an HH:mm time'),
@@ -82,6 +84,7 @@ const taskShape = {
     message: `Enter whole minutes from 1 to ${MAX_ESTIMATE_MIN}`,
   }).nullable(),
   repeatRule: string().nullable().oneOf(REPEAT_RULES),
+  repeatAnchorDate: optionalDateSchema,
   steps: stepChangesSchema,
   done: boolean(),
 };
@@ -120,9 +123,12 @@ export function applyTaskChanges(task, { fields, userId, updatedAt }) {
   if (fields.steps) {
     changedTask.steps = mergeSteps(task.steps, fields.steps);
   }
-  if (changedTask.dueDate !== task.dueDate || changedTask.repeatRule !== task.repeatRule) {
-    changedTask.repeatAnchorDate = null;
-  }
+  // Rescheduling restarts the series from the new due date, unless the same edit supplies an anchor.
+  const isRescheduled =
+    changedTask.dueDate !== task.dueDate || changedTask.repeatRule !== task.repeatRule;
+  changedTask.repeatAnchorDate = isRescheduled
+    ? (fields.repeatAnchorDate ?? null)
+    : task.repeatAnchorDate;
   if (changedTask.done !== task.done) {
     changedTask.doneBy = changedTask.done ? userId : null;
     changedTask.doneAt = changedTask.done ? updatedAt : null;

@@ -88,6 +88,8 @@ describe('applyTaskChanges', () => {
     [{ title: 'Rent' }, '2027-01-31'],
     [{ dueDate: '2027-03-01' }, null],
     [{ repeatRule: 'weekly' }, null],
+    [{ dueDate: '2027-03-01', repeatAnchorDate: '2026-12-31' }, '2026-12-31'],
+    [{ repeatAnchorDate: '2026-12-31' }, '2027-01-31'],
   ])('with %j leaves repeatAnchorDate %j', (fields, expected) => {
     const task = { ...createTask({ repeatRule: 'monthly' }), repeatAnchorDate: '2027-01-31' };
 

@@ -4,18 +4,25 @@ import { useCalendarStore } from './calendarStore';
 import { getSyncEngine } from './runtime';
 import { getTask } from './taskStore';
 
-function enqueueDueDates(tasks) {
-  return getSyncEngine().enqueueEdits(
-    tasks.map(({ id, dueDate }) => ({ type: 'updateTask', targetId: id, fields: { dueDate } })),
-  );
+/** Moves only this occurrence of a repeating task: "every Monday" stays on Mondays. */
+function createMoveEdit(task, dueDate) {
+  const fields = { dueDate };
+  if (task.repeatRule) fields.repeatAnchorDate = task.repeatAnchorDate ?? task.dueDate;
+  return { type: 'updateTask', targetId: task.id, fields };
 }
 
-/** Undo restores the previous due dates, except of tasks deleted or rescheduled meanwhile. */
 export function moveTasksToToday(tasks) {
   const { today } = useCalendarStore.getState();
+  const engine = getSyncEngine();
+
+  function restoreDueDates() {
+    const unchangedTasks = tasks.filter(({ id }) => getTask(id)?.dueDate === today);
+    return engine.enqueueEdits(unchangedTasks.map((task) => createMoveEdit(task, task.dueDate)));
+  }
+
   showToast(`Moved ${formatCount(tasks.length, 'task')} to today`, {
     label: 'Undo',
-    onPress: () => enqueueDueDates(tasks.filter(({ id }) => getTask(id)?.dueDate === today)),
+    onPress: restoreDueDates,
   });
-  return enqueueDueDates(tasks.map(({ id }) => ({ id, dueDate: today })));
+  return engine.enqueueEdits(tasks.map((task) => createMoveEdit(task, today)));
 }

@@ -5,6 +5,7 @@ import { showToast } from '../../utils/toasts';
 import { AddTaskComposer } from '../tasks/AddTaskComposer';
 import { TaskList } from '../tasks/TaskList';
 import { TaskRow } from '../tasks/TaskRow';
+import { TimerBar } from '../timer/TimerBar';
 import { DefaultListChip } from './DefaultListChip';
 
 /**
@@ -28,6 +29,7 @@ export function DatedTaskList({ includesDate, defaultDueDate, placeholder, draft
   return (
     <>
       <TaskList renderTask={renderTask} revealedTaskId={addedTaskId} {...props} />
+      <TimerBar />
       <AddTaskComposer
         placeholder={placeholder}
         draftKey={draftKey}

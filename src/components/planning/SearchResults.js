@@ -18,7 +18,7 @@ const NO_MATCHES_STATE = {
   isCompact: true,
   illustration: 'sleeping',
   title: 'No matching tasks',
-  message: 'Check the spelling, or try fewer words.',
+  message: 'Try fewer or different words.',
 };
 
 function SearchResultRow({ taskId, query }) {

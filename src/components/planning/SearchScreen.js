@@ -5,6 +5,7 @@ import { Screen } from '../../ui/Screen';
 import { SearchField } from '../../ui/SearchField';
 import { SPACING } from '../../ui/theme';
 import { useBottomPadding } from '../../ui/useBottomPadding';
+import { TimerBar } from '../timer/TimerBar';
 import { SearchResults } from './SearchResults';
 
 export function SearchScreen({ navigation }) {
@@ -28,6 +29,7 @@ export function SearchScreen({ navigation }) {
   return (
     <Screen header={header} contentStyle={{ paddingBottom }}>
       <SearchResults query={query} />
+      <TimerBar />
     </Screen>
   );
 }

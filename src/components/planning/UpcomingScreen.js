@@ -11,7 +11,7 @@ import { PlanningHeader } from './PlanningHeader';
 
 const EMPTY_STATE = {
   title: 'Nothing coming up',
-  message: 'Tasks due after today line up here, day by day.',
+  message: 'Give a task a due date after today and it lines up here, day by day.',
 };
 
 // As a component, it formats only the dates whose section headers are on screen.

@@ -35,11 +35,10 @@ export function ExportSection() {
         <ActionRow
           icon="share"
           label="Export all lists"
-          description={unavailableReason ?? 'Every task with its notes and steps, as a JSON file'}
-          disabled={unavailableReason !== null}
+          description={unavailableReason ?? 'Tasks, notes and steps in a JSON file'}
           isBusy={isBusy}
           errorMessage={error && EXPORT_FAILED_MESSAGE}
-          onPress={runAction}
+          onPress={unavailableReason ? undefined : runAction}
         />
       </RowGroup>
       {listedFiles && <ExportFilesSheet files={listedFiles} onClose={() => setListedFiles(null)} />}

@@ -15,11 +15,12 @@ const renderItem = (item) => <ImportPreviewRow item={item} />;
 function createSections({ lists, warnings }) {
   const listSection = {
     id: 'lists',
+    title: 'Lists',
     items: lists.map((list, index) => ({ id: `list/${index}`, list })),
   };
   const warningSection = {
     id: 'warnings',
-    title: `Doesn't quite fit · ${formatNumber(warnings.length)}`,
+    title: `Check first · ${formatNumber(warnings.length)}`,
     color: 'rewardText',
     items: warnings.map((warning, index) => ({ id: `warning/${index}`, warning })),
   };
@@ -28,7 +29,7 @@ function createSections({ lists, warnings }) {
     title: name,
     items: tasks.map((fields, index) => ({ id: `task/${listIndex}/${index}`, fields })),
   }));
-  return [listSection, warningSection, ...taskSections];
+  return [warningSection, listSection, ...taskSections];
 }
 
 /** `preview` is the value of parseImportFile. */

@@ -20,7 +20,7 @@ function describeProgress(progress, isOffline) {
   return {
     icon: 'cloudUpload',
     title: isOffline ? 'Saved on this phone' : 'Syncing your import',
-    detail: `${countText}. You can use them already.`,
+    detail: `${countText}. They are already in your lists.`,
   };
 }
 

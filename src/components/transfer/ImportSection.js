@@ -31,7 +31,7 @@ export function ImportSection() {
         <ActionRow
           icon="fileText"
           label="Choose a file"
-          description="A Todoist CSV, a text file or an export from this app"
+          description="Todoist CSV, text or this app's export"
           isBusy={fileAction.isBusy}
           errorMessage={describeImportError(fileAction.error)}
           onPress={fileAction.runAction}
@@ -39,7 +39,7 @@ export function ImportSection() {
         <Row
           icon="clipboardPaste"
           label="Paste lines"
-          description="A list copied from your notes or another app"
+          description="A list copied from another app"
           disabled={fileAction.isBusy}
           onPress={() => setIsPasting(true)}
         />

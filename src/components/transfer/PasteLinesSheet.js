@@ -7,7 +7,7 @@ import { TextField } from '../../ui/TextField';
 import { SPACING } from '../../ui/theme';
 import { describeImportError } from './transferText';
 
-const EXAMPLE_TEXT = '# Biology\nMock exam friday 90m !\n  Revise cells';
+const EXAMPLE_TEXT = '# Biology\nMock exam friday 90m !\n      Revise cells';
 
 // Leaves room for the button above the keyboard.
 const INPUT_WINDOW_FRACTION = 0.17;

@@ -14,6 +14,7 @@ export const EXPORTED_FIELD_NAMES = [
   'important',
   'estimateMin',
   'repeatRule',
+  'repeatAnchorDate',
   'done',
 ];
 

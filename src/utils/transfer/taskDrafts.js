@@ -86,7 +86,7 @@ function fitTask(draft) {
   });
   const warnings = problems.map(createTaskWarning);
   if (omittedText) {
-    const problem = `The notes are over ${MAX_NOTES_LENGTH} characters, so everything from ${quoteText(omittedText)} on is left out.`;
+    const problem = `The notes are over ${MAX_NOTES_LENGTH} characters, so the rest doesn't fit.`;
     warnings.push({ ...createTaskWarning(problem), omittedText });
   }
   const fields = omitDefaultFields({ title, notes, ...draft.fields });
@@ -99,7 +99,7 @@ export function fitList({ name: fullName, drafts, ...listFields }) {
   const results = drafts.map(fitTask);
   const warnings = results.flatMap((result) => result.warnings);
   if (omittedText) {
-    const message = `The list name ${quoteText(name)} is over ${MAX_LIST_NAME_LENGTH} characters, so ${quoteText(omittedText)} is left out.`;
+    const message = `The list name ${quoteText(name)} is over ${MAX_LIST_NAME_LENGTH} characters, so the rest doesn't fit.`;
     warnings.unshift({ ...createWarning(message), omittedText });
   }
   return { list: { ...listFields, name, tasks: results.map((result) => result.fields) }, warnings };

@@ -40,6 +40,15 @@ it('returns a monthly series to the 31st after February', async () => {
   ]);
 });
 
+it('keeps the weekday of a series whose occurrence was postponed with its anchor', async () => {
+  const taskFields = { repeatRule: 'weekly', dueDate: '2027-01-11' };
+  const { device, taskId } = await createTaskOwner(server, { taskFields });
+
+  await device.updateTask(taskId, { dueDate: '2027-01-13', repeatAnchorDate: '2027-01-11' });
+
+  expect((await completeOccurrence(device, taskId)).dueDate).toBe('2027-01-18');
+});
+
 it('skips missed occurrences', async () => {
   const { device, taskId } = await createTaskOwner(server, DAILY);
   server.clock.setTime('2027-01-20T12:00:00Z');
