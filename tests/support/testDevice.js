@@ -1,4 +1,4 @@
-import { cleanup, render, screen } from '@testing-library/react-native';
+import { cleanupAsync, render, screen } from '@testing-library/react-native';
 import { deleteApp } from 'firebase/app';
 import { getReactNativePersistence } from 'firebase/auth';
 import { setLogLevel } from 'firebase/firestore';
@@ -98,7 +98,7 @@ export function createTestDevice(googleAccount) {
 
   async function closeApp() {
     activeDevice = null;
-    cleanup();
+    await cleanupAsync();
     await Promise.all(networkChanges);
     await deleteApp(firebase.app);
     setServicesReachable(false);
