@@ -1,11 +1,11 @@
-import { cleanup, configure } from '@testing-library/react-native';
+import { cleanupAsync, configure } from '@testing-library/react-native';
 
 // Live listeners update the screen at any time, so updates outside act() are expected.
 globalThis.IS_REACT_ACT_ENVIRONMENT = false;
 
 // A query can wait for a cold function on a busy machine.
 configure({ asyncUtilTimeout: 30_000 });
-afterEach(cleanup);
+afterEach(cleanupAsync);
 
 // A warning from React or a library fails the test that caused it.
 beforeEach(() => {

@@ -1,6 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-// userEvent's asynchronous act() makes React warn about listener updates that arrive meanwhile.
 export async function pressControl(role, name) {
   fireEvent.press(await screen.findByRole(role, { name }));
 }
