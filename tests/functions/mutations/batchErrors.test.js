@@ -15,9 +15,12 @@ it('refuses a batch that fails on inconsistent data with batchFailed', async () 
   expect(await getErrorCode(alice.completeTask(taskId))).toBe('batchFailed');
 });
 
-it('rethrows a transient Firestore error, so that the device retries', async () => {
+it.each([
+  ['The service is unavailable.', GrpcStatus.UNAVAILABLE],
+  ['Transaction is invalid or closed.', GrpcStatus.INVALID_ARGUMENT],
+])('rethrows the transient error "%s"', async (message, code) => {
   const device = await createUserDevice(server);
-  const error = Object.assign(new Error('Unavailable'), { code: GrpcStatus.UNAVAILABLE });
+  const error = Object.assign(new Error(message), { code });
   jest.spyOn(server.db, 'runTransaction').mockRejectedValue(error);
 
   await expect(device.createList()).rejects.toBe(error);
