@@ -71,9 +71,9 @@ async function closeConversation(user, match, closingHandler) {
 /** Gives Maya two active conversations, an ended one and a blocked user. */
 export async function seedConversations({ maya, jonas }) {
   const [aiko, tom, rick] = await Promise.all([
-    createSeedUser({ sub: 'dev-aiko', name: 'Aiko Kimura' }, ['study', 'fitness']),
+    createSeedUser({ sub: 'dev-aiko', name: 'Aiko Kaneko' }, ['study', 'fitness']),
     createSeedUser({ sub: 'dev-tom', name: 'Tom Sandberg' }, ['writing']),
-    createSeedUser({ sub: 'dev-rick', name: 'Rick Dalby' }, ['work']),
+    createSeedUser({ sub: 'dev-rick', name: 'Rick Doyle' }, ['work']),
   ]);
   await closeConversation(maya, await seedConversation(maya, rick, RICK_CONVERSATION), blockUser);
   await closeConversation(maya, await seedConversation(maya, tom, TOM_CONVERSATION), endMatch);

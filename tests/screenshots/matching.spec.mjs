@@ -92,7 +92,7 @@ test('match limit with extreme content', async ({ page }) => {
 
 test('invites', async ({ page }) => {
   const user = await createTestUser();
-  const friend = await createTestUser({ displayName: 'Aiko Kimura' });
+  const friend = await createTestUser({ displayName: 'Aiko Kaneko' });
   await openChatTab(page, user.googleAccount);
   await getButton(page, 'Invite a friend').click();
   await captureStep(page, 'Focus with a friend', 'invite-create');

@@ -7,9 +7,12 @@ import { Card } from '../../ui/Card';
 import { Text } from '../../ui/Text';
 import { SPACING } from '../../ui/theme';
 
+// The page gutters, the card's padding and the heading on one line.
+const RESERVED_WIDTH = 264;
+
 export function FindPartnerCard() {
   const navigation = useNavigation();
-  const isNarrowScreen = useWindowDimensions().width < 375;
+  const illustrationWidth = Math.min(112, useWindowDimensions().width - RESERVED_WIDTH);
   return (
     <Card variant="hero" style={styles.card}>
       <View style={styles.summary}>
@@ -21,7 +24,7 @@ export function FindPartnerCard() {
             Starting is easier when someone works beside you.
           </Text>
         </View>
-        <Illustration name="buddies" width={isNarrowScreen ? 88 : 112} />
+        <Illustration name="buddies" width={illustrationWidth} />
       </View>
       <ButtonRow>
         <Button

@@ -22,7 +22,7 @@ const LINK_TITLES = {
 };
 const ENTRY_TITLES = {
   title: 'Enter a code',
-  subtitle: "Type your friend's code, or paste their whole message.",
+  subtitle: "Type it in, or paste your friend's message.",
 };
 
 /** `linkedCode` is the code of the link that opened the screen, or an empty string. */

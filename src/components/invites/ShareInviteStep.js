@@ -46,7 +46,7 @@ export function ShareInviteStep({ invite, onCreateAnother }) {
       <EmptyState
         illustration="buddies"
         title="Your invite is ready"
-        message="Your friend appears in Chat as soon as they join."
+        message="We'll tell you when they join."
       >
         <InviteCodeCard invite={invite} />
       </EmptyState>
