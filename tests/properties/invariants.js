@@ -42,8 +42,11 @@ function assertDailyCap(trace) {
     const rewardedCounts = new Map(
       trace.initialRewards.map(({ userId, date, rewardedCount }) => [userId + date, rewardedCount]),
     );
-    for (const { splitAt, memberIds, rewardedUserId, rewardDate } of tasks) {
-      if (splitAt || !memberIds.includes(rewardedUserId)) continue;
+    const tasksById = indexById(tasks);
+    for (const { id, memberIds, rewardedUserId, rewardDate } of tasks) {
+      // A shared task's reward is counted on the earner's private copy once that exists.
+      if (!memberIds.includes(rewardedUserId) || tasksById[deriveCopyId(id, rewardedUserId)])
+        continue;
       const key = rewardedUserId + rewardDate;
       rewardedCounts.set(key, (rewardedCounts.get(key) ?? 0) + 1);
     }
@@ -65,10 +68,11 @@ function listIdsWithDependents(mutations, { savedEdits }) {
   return ids;
 }
 
-function isRenamedLater(edit, { savedEdits }) {
+function isRenamedLater(edit, { userId, savedEdits }) {
+  const taskIds = [edit.targetId, deriveCopyId(edit.targetId, userId)];
   const renames = savedEdits.filter(
     ({ type, targetId, fields }) =>
-      type === 'updateTask' && targetId === edit.targetId && fields.title,
+      type === 'updateTask' && taskIds.includes(targetId) && fields.title,
   );
   return renames.slice(0, -1).includes(edit);
 }
