@@ -48,10 +48,9 @@ export function useTargetFeedback(isReached) {
   }, [isReached]);
 }
 
-/** Broadcasts the open session and ends it when its task is completed or its deadline passes. */
-export function useTimerEffects() {
+/** Broadcasts the open `session` and ends it when its task is completed or its deadline passes. */
+export function useTimerEffects(session) {
   const userId = useUserId();
-  const session = useOpenSession();
   useEffect(() => startBroadcasting(userId), [userId]);
   useEffect(() => (session ? watchTaskCompletion(session) : undefined), [session]);
   useEffect(() => (session ? watchDeadline(session) : undefined), [session]);

@@ -20,10 +20,11 @@ export function usePauseAction(session) {
 export function useTimerControls({ matchId, opensPicker = false, onFinished }) {
   const { startSession, stopSession } = useTimerActions();
   const session = useOpenSession();
-  const task = useSessionTask(session);
   const pauseAction = usePauseAction(session);
   const [isPicking, setIsPicking] = useState(opensPicker && !session);
   const [stopSummary, setStopSummary] = useState(null);
+  const displayedSession = session ?? stopSummary?.session;
+  const task = useSessionTask(displayedSession);
 
   function startTimer(taskId) {
     setIsPicking(false);
@@ -33,11 +34,10 @@ export function useTimerControls({ matchId, opensPicker = false, onFinished }) {
   function stopTimer() {
     const stoppedSession = stopSession();
     if (!stoppedSession) return;
-    const elapsedSec = stoppedSession.accumulatedSec;
     if (task && !task.done) {
-      setStopSummary({ task, elapsedSec });
+      setStopSummary({ task, session: stoppedSession });
     } else {
-      showToast(`You focused for ${formatDuration(elapsedSec)}.`);
+      showToast(`You focused for ${formatDuration(stoppedSession.accumulatedSec)}.`);
       onFinished?.();
     }
   }
@@ -51,8 +51,8 @@ export function useTimerControls({ matchId, opensPicker = false, onFinished }) {
     matchId,
     session,
     task,
-    timer: session ?? READY_TIMER,
-    title: session ? getSessionTitle(task) : 'Pick a task to start',
+    timer: displayedSession ?? READY_TIMER,
+    title: displayedSession ? getSessionTitle(task) : 'Pick a task to start',
     startAction: { icon: 'play', label: 'Start', onPress: () => setIsPicking(true) },
     pauseAction,
     stopAction: { icon: 'square', label: 'Stop', onPress: stopTimer },

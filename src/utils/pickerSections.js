@@ -13,7 +13,7 @@ export function getPickerSections({ privateLists, sharedLists, tasksByListId, ma
     return {
       id: list.id,
       title: matchId && list.isShared ? 'Shared list' : list.name,
-      items: query.trim() === '' ? openTasks : searchTasks(openTasks, query),
+      items: query.trim() === '' ? openTasks : searchTasks(openTasks, query).open,
     };
   });
 }

@@ -10,7 +10,7 @@ import { SPACING } from '../../ui/theme';
 import { formatDuration } from '../../utils/timerText';
 
 /** `task` is the task as it was at the stop; it can be edited, split or deleted afterwards. */
-export function MarkDoneSheet({ task, elapsedSec, onClose }) {
+export function MarkDoneSheet({ task, session, onClose }) {
   const { completeTask } = useTaskActions();
   const currentTask = useTaskOrCopy(task.id) ?? task;
   const rewardAmount = useExpectedReward(currentTask);
@@ -28,7 +28,7 @@ export function MarkDoneSheet({ task, elapsedSec, onClose }) {
           Mark task done?
         </Text>
         <Text color="textMuted" align="center">
-          You spent {formatDuration(elapsedSec)} on “{currentTask.title}”.
+          You spent {formatDuration(session.accumulatedSec)} on “{currentTask.title}”.
         </Text>
       </View>
       <Button

@@ -4,45 +4,45 @@ import { TIMER_STATE_LABELS } from '../../utils/timerText';
 import { TimerCaption } from './TimerCaption';
 import { TimerDigits } from './TimerDigits';
 
+function TimerReading({ timer, title, isCompact }) {
+  const styles = useStyles();
+  if (!timer) return isCompact ? null : <View style={styles.skeleton} />;
+  if (isCompact && timer.state !== 'running') {
+    return <TimerCaption color="onHero">{TIMER_STATE_LABELS[timer.state]}</TimerCaption>;
+  }
+  if (isCompact) return <TimerDigits timer={timer} fontSize={17} hoursFontSize={14} />;
+  return (
+    <>
+      <TimerDigits timer={timer} fontSize={34} hoursFontSize={26} allowFontScaling={false} />
+      <TimerCaption color="onHero">{title}</TimerCaption>
+    </>
+  );
+}
+
 /** One member's half of the timer panel. `timer` is undefined while it is loading. */
 export function MemberTimer({ name, timer, title, isCompact }) {
   const styles = useStyles();
-  const isRunning = timer?.state === 'running';
   return (
-    <View
-      accessible
-      role="timer"
-      aria-busy={!timer}
-      style={isCompact ? styles.compactColumn : styles.column}
-    >
+    <View accessible role="timer" aria-busy={!timer} style={styles.column}>
       <View style={styles.statusLine}>
         <View style={[styles.dot, styles[timer?.state]]} />
         <TimerCaption variant="caption" weight="bold">
           {name}
         </TimerCaption>
-        {isCompact && isRunning ? (
-          <TimerDigits timer={timer} fontSize={15} hoursFontSize={13} />
-        ) : (
+        {timer && !isCompact && (
           <TimerCaption variant="caption" style={styles.stateLabel}>
-            {TIMER_STATE_LABELS[timer?.state]}
+            {TIMER_STATE_LABELS[timer.state]}
           </TimerCaption>
         )}
       </View>
-      {!isCompact && !timer && <View style={styles.skeleton} />}
-      {!isCompact && timer && (
-        <>
-          <TimerDigits timer={timer} fontSize={34} hoursFontSize={26} allowFontScaling={false} />
-          <TimerCaption color="onHero">{title}</TimerCaption>
-        </>
-      )}
+      <TimerReading timer={timer} title={title} isCompact={isCompact} />
     </View>
   );
 }
 
 const useStyles = createThemedStyles((colors) => ({
   column: { flex: 1 },
-  compactColumn: { flexGrow: 1, flexShrink: 1 },
-  statusLine: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  statusLine: { flexDirection: 'row', alignItems: 'center', gap: 5 },
   stateLabel: { flexShrink: 0 },
   dot: { width: 8, height: 8, borderRadius: RADIUS.pill, backgroundColor: colors.borderStrong },
   running: { backgroundColor: colors.success },

@@ -19,7 +19,7 @@ export function PartnerTimerPill({ matchId }) {
       <View style={styles.sentence}>
         <TimerCaption color="onHero">{partner.firstName}</TimerCaption>
         <TimerCaption color="onHero" style={styles.stateLabel}>
-          {` is ${TIMER_STATE_LABELS[timer.state]}`}
+          is {TIMER_STATE_LABELS[timer.state]}
         </TimerCaption>
       </View>
       {timer.state === 'running' && <TimerDigits timer={timer} fontSize={14} />}
@@ -38,6 +38,6 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: RADIUS.pill,
     backgroundColor: colors.heroRaised,
   },
-  sentence: { flexShrink: 1, flexDirection: 'row' },
+  sentence: { flexShrink: 1, flexDirection: 'row', gap: SPACING.xs },
   stateLabel: { flexShrink: 0 },
 }));

@@ -1,11 +1,10 @@
-import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useOpenSession, useSessionTask } from '../../hooks/useTimer';
 import { usePauseAction } from '../../hooks/useTimerControls';
 import { Card } from '../../ui/Card';
 import { RADIUS, SPACING } from '../../ui/theme';
-import { useRaisedToasts } from '../../ui/toastClearance';
 import { Touchable } from '../../ui/Touchable';
 import { getSessionTitle } from '../../utils/timerText';
 import { KeepScreenAwake } from './KeepScreenAwake';
@@ -14,12 +13,13 @@ import { TimerDigits } from './TimerDigits';
 import { TimerIconButton } from './TimerIconButton';
 
 const BAR_HEIGHT = 56;
+const BOTTOM_MARGIN = SPACING.sm;
+export const TIMER_BAR_OUTER_HEIGHT = BAR_HEIGHT + BOTTOM_MARGIN;
 
 function SessionBar({ session }) {
   const navigation = useNavigation();
   const title = getSessionTitle(useSessionTask(session));
   const pauseAction = usePauseAction(session);
-  useRaisedToasts(useIsFocused() ? BAR_HEIGHT + SPACING.sm : 0);
   return (
     <Card variant="hero" isPadded={false} style={styles.bar}>
       <Touchable
@@ -36,7 +36,7 @@ function SessionBar({ session }) {
   );
 }
 
-/** The open session above a screen's bottom bar. It is hidden while the keyboard needs the room. */
+/** The open session above a screen's bottom bar. It is hidden while the keyboard is open. */
 export function TimerBar() {
   const session = useOpenSession();
   const isKeyboardOpen = useKeyboardState((keyboard) => keyboard.isVisible);
@@ -48,7 +48,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     marginHorizontal: 10,
-    marginBottom: SPACING.sm,
+    marginBottom: BOTTOM_MARGIN,
     paddingRight: 6,
     borderRadius: RADIUS.card,
   },

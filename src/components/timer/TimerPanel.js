@@ -15,7 +15,7 @@ import { TimerCaption } from './TimerCaption';
 import { TimerIconButton } from './TimerIconButton';
 import { TimerSheets } from './TimerSheets';
 
-const MIN_EXPANDED_WINDOW_HEIGHT = 600;
+const MIN_EXPANDED_WINDOW_HEIGHT = 540;
 
 function useIsCompact() {
   const isKeyboardOpen = useKeyboardState((keyboard) => keyboard.isVisible);
