@@ -10,7 +10,13 @@ import { MainTabs } from './MainTabs';
 
 const Stack = createStackNavigator();
 
-const SCREEN_OPTIONS = { headerShown: false, cardStyle: { flex: 1 } };
+const SCREEN_OPTIONS = {
+  headerShown: false,
+  cardStyle: { flex: 1 },
+  // Without animation, a covered screen would get `display: 'none'`. A FlashList on it would then
+  // measure its rows at a height of 0 and mount all of them.
+  detachPreviousScreen: false,
+};
 
 function useNavigationTheme() {
   const { isDark, colors } = useTheme();
