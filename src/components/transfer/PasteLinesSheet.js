@@ -10,7 +10,7 @@ import { describeImportError } from './transferText';
 const EXAMPLE_TEXT = '# Biology\nMock exam friday 90m !\n      Revise cells';
 
 // Leaves room for the button above the keyboard.
-const INPUT_WINDOW_FRACTION = 0.17;
+const INPUT_WINDOW_FRACTION = 0.15;
 
 export function PasteLinesSheet({ text, onChangeText, onPreview, onClose }) {
   const { previewPastedLines } = useTransferActions();
@@ -22,7 +22,7 @@ export function PasteLinesSheet({ text, onChangeText, onPreview, onClose }) {
   return (
     <Sheet
       title="Paste lines"
-      subtitle="Indent a line to make it a step. Start a line with # to name a list."
+      subtitle="Indent for a step, use # to name a list."
       onClose={onClose}
     >
       <TextField
