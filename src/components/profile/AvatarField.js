@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 import { useAvatarPicker } from '../../hooks/useAvatarPicker';
+import { useServices } from '../../hooks/useServices';
 import { Avatar } from '../../ui/Avatar';
 import { FieldError } from '../../ui/FieldError';
 import { Icon } from '../../ui/Icon';
@@ -10,6 +11,7 @@ import { Touchable } from '../../ui/Touchable';
 
 export function AvatarField({ person, onChange }) {
   const styles = useStyles();
+  const { openSettings } = useServices().push;
   const { openPicker, isDenied, hasFailed } = useAvatarPicker(onChange);
   return (
     <View style={styles.field}>
@@ -21,9 +23,12 @@ export function AvatarField({ person, onChange }) {
       </Touchable>
       {person.avatarUrl && <TextButton label="Remove photo" onPress={() => onChange(null)} />}
       {isDenied && (
-        <Text role="alert" variant="caption" color="textMuted" align="center">
-          Photo access is off. You can allow it in system settings.
-        </Text>
+        <>
+          <Text role="alert" variant="caption" color="textMuted" align="center">
+            Photo access is off. You can allow it in system settings.
+          </Text>
+          <TextButton label="Open settings" onPress={openSettings} />
+        </>
       )}
       <FieldError message={hasFailed && "That photo couldn't be used. Try another one."} />
     </View>

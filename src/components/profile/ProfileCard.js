@@ -15,7 +15,7 @@ export function ProfileCard({ onEdit }) {
     <Card style={styles.card}>
       <Avatar person={profile} isOwn size={58} />
       <View style={styles.text}>
-        <Text weight="bold" numberOfLines={2} style={styles.name}>
+        <Text weight="bold" align="left" numberOfLines={2} style={styles.name}>
           {profile.displayName}
         </Text>
         <Text variant="caption" color="textMuted">

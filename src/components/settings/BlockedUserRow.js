@@ -14,7 +14,7 @@ export function BlockedUserRow({ blockedUser, isDisabled, onUnblock }) {
     <View style={styles.row}>
       <Avatar person={blockedUser} size={42} />
       <View style={styles.text}>
-        <Text variant="row" numberOfLines={2}>
+        <Text variant="row" align="left" numberOfLines={2}>
           {displayName}
         </Text>
         <Text variant="caption" color="textMuted">

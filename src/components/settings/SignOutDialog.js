@@ -8,7 +8,7 @@ function getDialogText(pendingCount) {
     return {
       title: 'Sign out?',
       message:
-        'Your lists are saved to your account. Reminders and unsent drafts are removed from this phone.',
+        'Your lists are saved to your account. Reminders, drafts and unsent messages are removed from this phone.',
       confirmLabel: 'Sign out now',
     };
   }
