@@ -28,6 +28,12 @@ const GENERIC_NAMES = {
   timeSessions: 'Your timer',
 };
 
+function getReason({ type }, errorCode) {
+  if (type === 'createTask' && errorCode === REJECTION_CODES.deleted)
+    return 'Its list was deleted.';
+  return REASONS[errorCode] ?? "This change wasn't accepted.";
+}
+
 /** Returns what the user sees of a rejected edit, including all of the text that they typed. */
 export function describeRejectedEdit({ mutation, errorCode, target }) {
   const { collection } = MUTATION_TYPES[mutation.type];
@@ -35,7 +41,7 @@ export function describeRejectedEdit({ mutation, errorCode, target }) {
   return {
     title: title ?? name ?? target?.title ?? target?.name ?? GENERIC_NAMES[collection],
     details: [notes, ...listSteps(steps).map((step) => step.title)].filter(Boolean).join('\n'),
-    reason: REASONS[errorCode] ?? "This change wasn't accepted.",
+    reason: getReason(mutation, errorCode),
     canSaveAsNewTask: Boolean(target?.title) && RECOVERABLE_CODES.includes(errorCode),
   };
 }

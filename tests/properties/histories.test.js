@@ -1,11 +1,13 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { historyArbitrary } from './histories';
 import { INVARIANTS } from './invariants';
 import { runHistory } from './runHistory';
 import { CASE_DETECTORS } from './traces';
 
-const { HISTORY_COUNT = 20, HISTORY_SEED = 1 } = process.env;
-const RUN_PARAMETERS = { numRuns: Number(HISTORY_COUNT), seed: Number(HISTORY_SEED) };
+const RUN_PARAMETERS = {
+  numRuns: Number(process.env.HISTORY_COUNT ?? 20),
+  seed: Number(process.env.HISTORY_SEED ?? 1),
+};
 const CONCURRENT_RUN_COUNT = 4;
 const RUN_TIMEOUT_MS = RUN_PARAMETERS.numRuns * 20_000;
 // Shrinking runs further histories. At this limit it reports the smallest failure so far.
