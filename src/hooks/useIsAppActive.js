@@ -1,12 +1,6 @@
 import { useSyncExternalStore } from 'react';
-import { AppState } from 'react-native';
+import { isAppInBackground, subscribeToAppVisibility } from '../services/appVisibility';
 
-function subscribeToAppState(onChange) {
-  const subscription = AppState.addEventListener('change', onChange);
-  return () => subscription.remove();
+export function useIsAppActive() {
+  return !useSyncExternalStore(subscribeToAppVisibility, isAppInBackground);
 }
-
-// The state can be `unknown` during launch, when the app is in the foreground.
-const isAppActive = () => !['background', 'inactive'].includes(AppState.currentState);
-
-export const useIsAppActive = () => useSyncExternalStore(subscribeToAppState, isAppActive);

@@ -9,12 +9,12 @@ import { formatRelativeDate, formatWeekdayDate } from '../../utils/formatDates';
 export const DaySeparator = memo(function DaySeparator({ date }) {
   const styles = useStyles();
   const calendar = useCalendar();
-  const formatDate =
-    getDayDifference(calendar.today, date) > 1 ? formatWeekdayDate : formatRelativeDate;
+  const today = calendar.deviceToday;
+  const formatDate = getDayDifference(today, date) > 1 ? formatWeekdayDate : formatRelativeDate;
   return (
     <View style={styles.separator}>
       <Text role="heading" variant="caption" weight="bold" color="textMuted">
-        {formatDate(date, calendar)}
+        {formatDate(date, { ...calendar, today })}
       </Text>
     </View>
   );
