@@ -1,7 +1,6 @@
 import { formatCalendarDate } from '@focus-buddy-do/functions/domain/calendarDates';
 import { getUnreadCount } from '@focus-buddy-do/functions/domain/messages';
 import { millisecondsInMinute } from 'date-fns/constants';
-import { isSameDay } from 'date-fns/isSameDay';
 import { getLastSequenceNumber, hasOlderMessages } from './loadedMessages';
 
 const MAX_GROUP_INTERVAL_MS = 5 * millisecondsInMinute;
@@ -22,20 +21,22 @@ function continuesGroup(previousRow, message) {
  */
 export function buildMessageRows(messages, firstUnreadId) {
   const rows = [];
-  messages.forEach((message, index) => {
+  // The list anchors its scroll position to the top row, so that row must not be a separator that
+  // an older page could remove.
+  let latestDate = hasOlderMessages(messages) ? formatCalendarDate(messages[0].createdAt) : '';
+  for (const message of messages) {
     const { id, type, createdAt } = message;
-    // The list anchors its scroll position to the top row, which an older page must not displace.
-    const startsDay =
-      index === 0
-        ? !hasOlderMessages(messages)
-        : !isSameDay(messages[index - 1].createdAt, createdAt);
-    if (startsDay) rows.push({ id: `day/${id}`, type: 'day', date: formatCalendarDate(createdAt) });
+    const date = formatCalendarDate(createdAt);
+    if (date > latestDate) {
+      rows.push({ id: date, type: 'day', date });
+      latestDate = date;
+    }
     if (id === firstUnreadId) rows.push({ id: 'unread', type: 'unread' });
 
     const isFirstInGroup = !continuesGroup(rows.at(-1), message);
     if (!isFirstInGroup) rows.at(-1).isLastInGroup = false;
     rows.push({ id, type, message, isFirstInGroup, isLastInGroup: true });
-  });
+  }
   return rows;
 }
 

@@ -36,6 +36,12 @@ describe('buildMessageRows', () => {
     expect(getRowNames(rows)).toEqual(['2027-01-12', 'm1']);
   });
 
+  it('adds no separator for a failed message from an earlier date', () => {
+    const messages = createMessages({}, { time: '2027-01-11T09:00', status: 'failed' });
+
+    expect(getRowNames(buildMessageRows(messages))).toEqual(['2027-01-12', 'm1', 'm2']);
+  });
+
   it('inserts the unread separator before firstUnreadId', () => {
     const rows = buildMessageRows(createMessages({}, {}), 'm2');
 

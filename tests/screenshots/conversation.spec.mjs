@@ -92,12 +92,20 @@ test('safety', async ({ page, context }) => {
   await captureScreen(page, 'conversation-deleted-user');
 });
 
-test('conversation without loaded messages', async ({ page, context }) => {
+test('empty conversation', async ({ page }) => {
   const { user, partner, matchId } = await createTestConversation();
   await signInToConversation(page, user, partner);
   await captureScreen(page, 'conversation-empty');
+  await partner.callFunction('endMatch', { matchId });
+  await page.getByRole('heading', { name: 'No messages' }).waitFor();
+  await captureScreen(page, 'conversation-empty-ended');
+});
+
+test('conversation without loaded messages', async ({ page, context }) => {
+  const { user, partner, matchId } = await createTestConversation();
   // The match counts a message that never arrives, which holds the loading state.
   await writeDocument(`matches/${matchId}`, { lastSequenceNumber: 1 });
+  await signInToConversation(page, user, partner);
   await captureScreen(page, 'conversation-loading');
   await context.setOffline(true);
   await captureScreen(page, 'conversation-error');

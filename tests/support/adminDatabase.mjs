@@ -10,6 +10,7 @@ import {
   query,
   setDoc,
   where,
+  writeBatch,
 } from 'firebase/firestore/lite';
 import { HOST, PORTS, PROJECT_ID } from '../../dev/emulatorSettings.js';
 
@@ -30,4 +31,11 @@ export async function queryDocuments(path, ...filters) {
 /** Creates the document or merges `fields` into it. */
 export function writeDocument(path, fields) {
   return setDoc(doc(database, path), fields, { merge: true });
+}
+
+/** Like writeDocument, for `[path, fields]` entries in one commit. */
+export function writeDocuments(entries) {
+  const batch = writeBatch(database);
+  for (const [path, fields] of entries) batch.set(doc(database, path), fields, { merge: true });
+  return batch.commit();
 }

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { appendMessage } from '@focus-buddy-do/functions/domain/messages';
-import { queryDocuments, readDocument, writeDocument } from './adminDatabase.mjs';
+import { queryDocuments, readDocument, writeDocuments } from './adminDatabase.mjs';
 import { createTestUser, matchUsers } from './testUsers.mjs';
 
 /** Matches two new headless clients: `user` (Maya Okafor) and `partner`. */
@@ -17,18 +17,20 @@ export async function createTestConversation(partnerName = 'Jonas Richter') {
     return sender.callFunction('sendMessage', { messageId: randomUUID(), matchId, text });
   }
 
-  /** Writes `{sender, text, type?, createdAt?}` entries directly, so no rate limit applies. */
+  /**
+   * Writes `{sender, text, type?, createdAt?}` entries directly, so no rate limit applies. It uses
+   * one commit: many overflow the emulator's buffer for a closed page's listener, which stalls it.
+   */
   async function insertMessages(entries) {
     const match = await readMatch();
     const changedFields = {};
-    const writes = entries.map(({ sender, text, type = 'text', createdAt = Date.now() }) => {
+    const messageWrites = entries.map(({ sender, text, type = 'text', createdAt = Date.now() }) => {
       const fields = { id: randomUUID(), userId: sender.userId, type, text, createdAt };
       const { message, matchFields } = appendMessage({ ...match, ...changedFields }, fields);
       Object.assign(changedFields, matchFields);
-      return writeDocument(`messages/${message.id}`, message);
+      return [`messages/${message.id}`, message];
     });
-    await Promise.all(writes);
-    await writeDocument(`matches/${matchId}`, changedFields);
+    await writeDocuments([...messageWrites, [`matches/${matchId}`, changedFields]]);
   }
 
   /** Inserts messages from the partner whose text is "Note <sequenceNumber>". */

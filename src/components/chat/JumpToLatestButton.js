@@ -30,5 +30,5 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.surface,
     boxShadow: `0 4px 12px 2px ${colors.shadow}`,
   },
-  badge: { position: 'absolute', top: -10 },
+  badge: { position: 'absolute', top: -12, borderWidth: 2, borderColor: colors.surface },
 }));

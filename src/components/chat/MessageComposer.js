@@ -15,6 +15,8 @@ import { getFormErrors } from '../../utils/forms';
 
 const MIN_LENGTH_FOR_COUNTER = MAX_MESSAGE_LENGTH - 200;
 const MAX_INPUT_HEIGHT = 124;
+// A longer placeholder would wrap on a small phone.
+const MAX_PLACEHOLDER_LENGTH = 20;
 
 const draftSchema = createObjectSchema({ text: messageTextSchema });
 
@@ -40,7 +42,7 @@ export function MessageComposer({ matchId, partner }) {
         <TextInput
           multiline
           label={label}
-          placeholder={label}
+          placeholder={label.length > MAX_PLACEHOLDER_LENGTH ? 'Message' : label}
           value={draft}
           onChangeText={setDraft}
           style={styles.input}
