@@ -20,8 +20,9 @@ export async function seedEmulators() {
   await Promise.all([
     publishCatalogue(serverContext, 'posters'),
     seedTaskHistory(maya, MAYA_TASKS),
-    seedTaskHistory(jonas, JONAS_TASKS),
   ]);
+  // Concurrent histories contend for the emulator's locks, which can abort a transaction.
+  await seedTaskHistory(jonas, JONAS_TASKS);
   await seedConversations({ maya, jonas });
   await seedWall(maya);
 }
