@@ -8,7 +8,8 @@ const FUNCTIONS_URL = `http://${HOST}:${PORTS.functions}/${PROJECT_ID}/us-centra
 async function postJson(url, body, headers) {
   const response = await fetch(url, {
     method: 'POST',
-    headers: { 'Content-Type': 'application/json', ...headers },
+    // On a busy machine, an emulator can close an idle connection just as it is reused.
+    headers: { 'Content-Type': 'application/json', Connection: 'close', ...headers },
     body: JSON.stringify(body),
   });
   const { error, ...responseBody } = await response.json();

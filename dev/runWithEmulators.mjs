@@ -1,13 +1,17 @@
-// Usage: node dev/runWithEmulators.mjs [--extra-functions <directory>] <command> [arguments]
+// Usage: node dev/runWithEmulators.mjs [--logs] [--extra-functions <directory>] -- <command> [arguments]
 // Starts the Auth, Firestore and Functions emulators, runs the command and stops them.
 import { spawn } from 'node:child_process';
 import { readFileSync, writeFileSync } from 'node:fs';
+import { parseArgs } from 'node:util';
 import { quote } from 'shell-quote';
 import { HOST, PORT_OFFSET, PROJECT_ID } from './emulatorSettings.js';
 import { LOCAL_ENVIRONMENT } from './localEnvironment.js';
 
-const command = process.argv.slice(2);
-const [, extraFunctionsDirectory] = command[0] === '--extra-functions' ? command.splice(0, 2) : [];
+const { values: options, positionals: command } = parseArgs({
+  options: { logs: { type: 'boolean' }, 'extra-functions': { type: 'string' } },
+  allowPositionals: true,
+});
+const extraFunctionsDirectory = options['extra-functions'];
 
 /** Writes a copy of firebase.json with HOST and PORT_OFFSET applied, and returns its path. */
 function writeEmulatorConfig() {
@@ -34,7 +38,7 @@ const firebaseProcess = spawn(
   [
     'emulators:exec',
     '--only=auth,firestore,functions',
-    '--log-verbosity=QUIET',
+    `--log-verbosity=${options.logs ? 'QUIET' : 'SILENT'}`,
     `--project=${PROJECT_ID}`,
     `--config=${writeEmulatorConfig()}`,
     quote(command),

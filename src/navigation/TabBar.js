@@ -8,11 +8,8 @@ import { createThemedStyles, RADIUS } from '../ui/theme';
 import { Touchable } from '../ui/Touchable';
 import { MAX_CHROME_FONT_SCALE } from '../ui/typography';
 
-const useNoBadge = () => 0;
-
-function TabButton({ options: { title, icon, useBadgeCount = useNoBadge }, isSelected, onPress }) {
+function TabButton({ options: { title, icon, badgeCount = 0 }, isSelected, onPress }) {
   const styles = useStyles();
-  const badgeCount = useBadgeCount();
   const color = isSelected ? 'primary' : 'textMuted';
   return (
     <Touchable
@@ -38,7 +35,7 @@ function TabButton({ options: { title, icon, useBadgeCount = useNoBadge }, isSel
   );
 }
 
-/** Reads `title`, `icon` and an optional `useBadgeCount` hook from each screen's options. */
+/** Reads `title`, `icon` and an optional `badgeCount` from each screen's options. */
 export function TabBar({ state, descriptors, navigation }) {
   const styles = useStyles();
   return (

@@ -1,8 +1,0 @@
-import { FocusScreen } from '../../components/timer/FocusScreen';
-import { TimerEffects } from '../../components/timer/TimerEffects';
-
-export const timer = {
-  tabs: [],
-  screens: [{ name: 'Focus', component: FocusScreen, isModal: true }],
-  overlays: [TimerEffects],
-};
