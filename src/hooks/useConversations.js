@@ -1,7 +1,7 @@
 import { MAX_ACTIVE_MATCH_COUNT } from '@focus-buddy-do/functions/domain/matches';
 import { useMemo } from 'react';
 import { useDocumentStore } from '../stores/documentStore';
-import { countUnreadMessages, groupConversations } from '../utils/conversations';
+import { countUnreadMessages, groupConversations } from '../utils/chat/conversations';
 import { useUserId } from './useSession';
 
 /** Returns `{activeMatches, endedMatches}`. */

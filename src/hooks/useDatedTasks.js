@@ -6,7 +6,7 @@ import {
   groupUpcomingTasks,
   selectCompletedDueTasks,
   selectDueTasks,
-} from '../utils/datedTasks';
+} from '../utils/tasks/datedTasks';
 import { useCalendar } from './useCalendar';
 import { useProfile } from './useProfile';
 

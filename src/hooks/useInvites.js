@@ -2,7 +2,7 @@ import { useEffect } from 'react';
 import { subscribeToAppLinks } from '../services/appLinks';
 import { useDocumentStore } from '../stores/documentStore';
 import { inviteActions } from '../stores/inviteActions';
-import { parseInviteLink } from '../utils/inviteText';
+import { parseInviteLink } from '../utils/matching/inviteText';
 
 export const useInviteActions = () => inviteActions;
 

@@ -2,7 +2,7 @@ import { deriveCopyId } from '@focus-buddy-do/functions/domain/ids';
 import { useMemo } from 'react';
 import { useDocumentStore } from '../stores/documentStore';
 import { listActions } from '../stores/listActions';
-import { compareByCreation } from '../utils/taskOrder';
+import { compareByCreation } from '../utils/tasks/taskOrder';
 import { useUserId } from './useSession';
 
 export const useListActions = () => listActions;

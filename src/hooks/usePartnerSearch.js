@@ -5,8 +5,8 @@ import { subscribeToResume } from '../services/appState';
 import { playSuccessHaptic } from '../services/haptics';
 import { useDocumentStore } from '../stores/documentStore';
 import { searchRequests } from '../stores/searchRequests';
-import { createSearchSession } from '../utils/searchSession';
-import { IDLE_SEARCH } from '../utils/searchState';
+import { createSearchSession } from '../utils/matching/searchSession';
+import { IDLE_SEARCH } from '../utils/matching/searchState';
 import { useUserId } from './useSession';
 
 const getMatches = () => useDocumentStore.getState().matches;

@@ -2,7 +2,7 @@ import { getUnreadCount } from '@focus-buddy-do/functions/domain/messages';
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { reportReadPosition } from '../stores/readPosition';
-import { getLastSequenceNumber } from '../utils/loadedMessages';
+import { getLastSequenceNumber } from '../utils/chat/loadedMessages';
 import { useIsAppActive } from './useIsAppActive';
 import { useUserId } from './useSession';
 import { useIsOffline } from './useSync';

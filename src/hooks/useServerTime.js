@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 import { getServerTime } from '../stores/runtime';
-import { startClockTicks } from '../utils/clockTicks';
+import { startClockTicks } from '../utils/timer/clockTicks';
 
 /**
  * Returns the estimated server time and, while `isTicking`, re-renders at each whole second after

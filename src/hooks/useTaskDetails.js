@@ -1,4 +1,4 @@
-import { getTaskDetails } from '../utils/taskDetails';
+import { getTaskDetails } from '../utils/tasks/taskDetails';
 import { useCalendar } from './useCalendar';
 import { useList } from './useLists';
 import { usePartner } from './usePartner';

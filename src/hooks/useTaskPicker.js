@@ -2,7 +2,7 @@ import { useDeferredValue, useMemo } from 'react';
 import { selectDefaultList } from '../stores/defaultList';
 import { useDocumentStore } from '../stores/documentStore';
 import { useTaskStore } from '../stores/taskStore';
-import { getPickerSections } from '../utils/pickerSections';
+import { getPickerSections } from '../utils/timer/pickerSections';
 import { useLists } from './useLists';
 import { useQuickAdd } from './useQuickAdd';
 

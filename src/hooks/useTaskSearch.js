@@ -1,6 +1,6 @@
 import { useDeferredValue, useEffect, useMemo } from 'react';
 import { useTaskStore } from '../stores/taskStore';
-import { searchTasks, startSearchIndexing } from '../utils/searchTasks';
+import { searchTasks, startSearchIndexing } from '../utils/tasks/searchTasks';
 
 function listTasks(tasksByListId) {
   return [].concat(...Object.values(tasksByListId).flatMap(({ open, done }) => [open, done]));

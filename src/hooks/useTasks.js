@@ -1,7 +1,7 @@
 import { deriveCopyId } from '@focus-buddy-do/functions/domain/ids';
 import { taskActions } from '../stores/taskActions';
 import { useTaskStore } from '../stores/taskStore';
-import { EMPTY_LIST_TASKS } from '../utils/taskIndex';
+import { EMPTY_LIST_TASKS } from '../utils/tasks/taskIndex';
 import { useUserId } from './useSession';
 
 export const useTaskActions = () => taskActions;

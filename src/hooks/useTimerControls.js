@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { formatDuration, getSessionTitle } from '../utils/timerText';
+import { formatDuration, getSessionTitle } from '../utils/timer/timerText';
 import { showToast } from '../utils/toasts';
 import { useOpenSession, useSessionTask, useTimerActions } from './useTimer';
 

@@ -3,13 +3,13 @@ import { useDocumentStore } from '../stores/documentStore';
 import { useSyncStatusStore } from '../stores/syncStatusStore';
 import { wallActions } from '../stores/wallActions';
 import { useWallRequestStore } from '../stores/wallRequestStore';
-import { compareByCreation } from '../utils/taskOrder';
+import { compareByCreation } from '../utils/tasks/taskOrder';
 import {
   canAffordTile,
   getMarketItems,
   getRevealedTiles,
   predictWallLayout,
-} from '../utils/wallState';
+} from '../utils/wall/wallState';
 import { useProfile } from './useProfile';
 import { useCollection } from './useSync';
 

@@ -1,7 +1,7 @@
 import { formatCalendarDate } from '@focus-buddy-do/functions/domain/calendarDates';
 import { parseISO } from 'date-fns/parseISO';
 import { formatTimeOfDay } from '../utils/formatDates';
-import { DEFAULT_REMINDER_TIME } from '../utils/reminderTime';
+import { DEFAULT_REMINDER_TIME } from '../utils/tasks/reminderTime';
 import { findPartitionIndex } from '../utils/sortedArrays';
 
 // iOS keeps 64 scheduled notifications and discards the rest.

@@ -1,8 +1,8 @@
 import { getSessionDeadline } from '@focus-buddy-do/functions/domain/timeSessions';
 import { millisecondsInSecond, secondsInMinute } from 'date-fns/constants';
 import { formatMinutes } from '../utils/formatNumbers';
-import { getTargetSec } from '../utils/timerTarget';
-import { getSessionTitle } from '../utils/timerText';
+import { getTargetSec } from '../utils/timer/timerTarget';
+import { getSessionTitle } from '../utils/timer/timerText';
 
 /**
  * Returns the notification for the moment at which `session` reaches its target, or null if it

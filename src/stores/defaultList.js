@@ -1,4 +1,4 @@
-import { compareByCreation } from '../utils/taskOrder';
+import { compareByCreation } from '../utils/tasks/taskOrder';
 import { useDocumentStore } from './documentStore';
 import { listActions } from './listActions';
 import { getLocalValue, setLocalValue } from './localValues';

@@ -1,6 +1,6 @@
 import { createAppLink } from '../services/appLinks';
 import { shareMessage } from '../services/shareSheet';
-import { createInviteMessage, getInvitePath } from '../utils/inviteText';
+import { createInviteMessage, getInvitePath } from '../utils/matching/inviteText';
 import { getLocalValue, setLocalValue } from './localValues';
 import { callFunction, getServerTime, getSyncEngine } from './runtime';
 

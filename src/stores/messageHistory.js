@@ -1,5 +1,9 @@
 import { createStore } from 'zustand';
-import { getLastSequenceNumber, hasOlderMessages, mergeMessages } from '../utils/loadedMessages';
+import {
+  getLastSequenceNumber,
+  hasOlderMessages,
+  mergeMessages,
+} from '../utils/chat/loadedMessages';
 import { removeDeliveredMessages } from './outbox';
 import { getRecentMessages, MESSAGE_PAGE_SIZE, storeRecentMessages } from './recentMessages';
 import { getServices, getSyncEngine } from './runtime';

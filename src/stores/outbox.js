@@ -2,7 +2,7 @@
 // `sending`, `failed` (with the server's `errorCode`, if it answered) or `sent`.
 import { createId } from '../services/ids';
 import { getErrorCode } from '../utils/callableErrors';
-import { getLastSequenceNumber } from '../utils/loadedMessages';
+import { getLastSequenceNumber } from '../utils/chat/loadedMessages';
 import { getLocalValue, setLocalValue } from './localValues';
 import { getRecentMessages } from './recentMessages';
 import { callFunction, getServerTime, getSyncEngine } from './runtime';

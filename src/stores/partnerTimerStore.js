@@ -1,6 +1,10 @@
 import { millisecondsInSecond } from 'date-fns/constants';
 import { create } from 'zustand';
-import { applyIdleTimeout, applyTimerEvent, INITIAL_PARTNER_STATE } from '../utils/partnerTimer';
+import {
+  applyIdleTimeout,
+  applyTimerEvent,
+  INITIAL_PARTNER_STATE,
+} from '../utils/timer/partnerTimer';
 import { getServerTime, getSyncEngine } from './runtime';
 
 /** Maps a match id to the partner's timer, from the first snapshot until nothing watches it. */

@@ -1,5 +1,5 @@
 import { create } from 'zustand';
-import { EMPTY_TASK_INDEX, updateTaskIndex } from '../utils/taskIndex';
+import { EMPTY_TASK_INDEX, updateTaskIndex } from '../utils/tasks/taskIndex';
 
 const POSITION_HOLD_MS = 700;
 

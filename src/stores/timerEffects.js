@@ -1,8 +1,8 @@
 // What the open session needs on every screen. Each function returns its stop function.
 import { getSessionDeadline } from '@focus-buddy-do/functions/domain/timeSessions';
 import { millisecondsInSecond } from 'date-fns/constants';
-import { startTimerBroadcaster } from '../utils/timerBroadcaster';
-import { getSessionTitle } from '../utils/timerText';
+import { startTimerBroadcaster } from '../utils/timer/timerBroadcaster';
+import { getSessionTitle } from '../utils/timer/timerText';
 import { showToast } from '../utils/toasts';
 import { applyDocumentChanges, useDocumentStore } from './documentStore';
 import { getServerTime, getServices } from './runtime';

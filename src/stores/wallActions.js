@@ -2,7 +2,7 @@ import { findDefaultSlotIndex, getTileCount } from '@focus-buddy-do/functions/do
 import { playLightHaptic, playSuccessHaptic } from '../services/haptics';
 import { createId } from '../services/ids';
 import { hideToast, showToast } from '../utils/toasts';
-import { canAffordTile, getRevealedTiles, predictWallLayout } from '../utils/wallState';
+import { canAffordTile, getRevealedTiles, predictWallLayout } from '../utils/wall/wallState';
 import { getProfile, useDocumentStore } from './documentStore';
 import { enqueueWallRequest, getPendingRequests, WALL_ERROR_MESSAGES } from './wallRequestStore';
 

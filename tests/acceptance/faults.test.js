@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { getTaskDetails } from '../../src/utils/taskDetails';
+import { getTaskDetails } from '../../src/utils/tasks/taskDetails';
 import { expireIdToken, setServiceReachable } from '../support/testNetwork';
 import { addTask, openList, pressButton, toggleTask } from '../support/userActions';
 import {
@@ -12,8 +12,8 @@ import {
 } from './syncScenario';
 
 // Lets a test make a task row throw while rendering.
-jest.mock('../../src/utils/taskDetails', () => {
-  const taskDetails = jest.requireActual('../../src/utils/taskDetails');
+jest.mock('../../src/utils/tasks/taskDetails', () => {
+  const taskDetails = jest.requireActual('../../src/utils/tasks/taskDetails');
   return { ...taskDetails, getTaskDetails: jest.fn(taskDetails.getTaskDetails) };
 });
 

@@ -1,7 +1,7 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
-import * as taskDetails from '../../src/utils/taskDetails';
+import * as taskDetails from '../../src/utils/tasks/taskDetails';
 import { readDocument } from '../support/adminDatabase.mjs';
 import { startSignedInApp } from '../support/testDevice';
 import { createTestUser } from '../support/testUsers.mjs';

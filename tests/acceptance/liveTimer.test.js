@@ -1,7 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useTimerControls } from '../../src/hooks/useTimerControls';
-import { getTaskDetails } from '../../src/utils/taskDetails';
+import { getTaskDetails } from '../../src/utils/tasks/taskDetails';
 import { readDocument } from '../support/adminDatabase.mjs';
 import { startSignedInApp } from '../support/testDevice';
 import { createTestUser, matchUsers } from '../support/testUsers.mjs';
@@ -13,8 +13,8 @@ jest.mock('../../src/hooks/useTimerControls', () => {
   const actual = jest.requireActual('../../src/hooks/useTimerControls');
   return { ...actual, useTimerControls: jest.fn(actual.useTimerControls) };
 });
-jest.mock('../../src/utils/taskDetails', () => {
-  const actual = jest.requireActual('../../src/utils/taskDetails');
+jest.mock('../../src/utils/tasks/taskDetails', () => {
+  const actual = jest.requireActual('../../src/utils/tasks/taskDetails');
   return { ...actual, getTaskDetails: jest.fn(actual.getTaskDetails) };
 });
 

@@ -8,7 +8,7 @@ import { useOutboxMessages } from '../../hooks/useOutbox';
 import { useReadPosition } from '../../hooks/useReadPosition';
 import { useUserId } from '../../hooks/useSession';
 import { SPACING } from '../../ui/theme';
-import { buildMessageRows, findFirstUnreadId } from '../../utils/messageRows';
+import { buildMessageRows, findFirstUnreadId } from '../../utils/chat/messageRows';
 import { EmptyConversation } from './EmptyConversation';
 import { JumpToLatestButton } from './JumpToLatestButton';
 import { MessageBubble } from './MessageBubble';

@@ -1,7 +1,7 @@
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { Banner } from '../../ui/Banner';
 import { useTheme } from '../../ui/theme';
-import { hasOlderMessages } from '../../utils/loadedMessages';
+import { hasOlderMessages } from '../../utils/chat/loadedMessages';
 
 /** The top of the message list. It has the same height in every state, so that no row shifts. */
 export function PagingStatus({ history }) {

@@ -11,7 +11,7 @@ import { Text } from '../../ui/Text';
 import { SPACING } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
 import { MAX_CHROME_FONT_SCALE } from '../../ui/typography';
-import { formatActivityTime, getPreviewText } from '../../utils/conversations';
+import { formatActivityTime, getPreviewText } from '../../utils/chat/conversations';
 
 export const ConversationRow = memo(function ConversationRow({ match }) {
   const navigation = useNavigation();

@@ -10,8 +10,12 @@ import { Button } from '../../ui/Button';
 import { PageTitle } from '../../ui/PageTitle';
 import { TextField } from '../../ui/TextField';
 import { SPACING } from '../../ui/theme';
-import { findInviteCode, inviteFormSchema, reduceToInviteCode } from '../../utils/inviteText';
-import { getMatchingErrorMessage } from '../../utils/matchingErrors';
+import {
+  findInviteCode,
+  inviteFormSchema,
+  reduceToInviteCode,
+} from '../../utils/matching/inviteText';
+import { getMatchingErrorMessage } from '../../utils/matching/matchingErrors';
 import { CommunityRulesLink } from '../common/CommunityRulesLink';
 import { MatchingLayout } from '../matching/MatchingLayout';
 import { InviteBenefits } from './InviteBenefits';

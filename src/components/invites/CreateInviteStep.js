@@ -10,7 +10,7 @@ import { Button } from '../../ui/Button';
 import { ChipGroup } from '../../ui/ChipGroup';
 import { PageTitle } from '../../ui/PageTitle';
 import { SectionHeader } from '../../ui/SectionHeader';
-import { getMatchingErrorMessage } from '../../utils/matchingErrors';
+import { getMatchingErrorMessage } from '../../utils/matching/matchingErrors';
 import { getDefaultTopic } from '../matching/getDefaultTopic';
 import { MatchingLayout } from '../matching/MatchingLayout';
 import { MatchLimitStep } from '../matching/MatchLimitStep';

@@ -15,7 +15,7 @@ import { ProgressBar } from '../../ui/ProgressBar';
 import { Text } from '../../ui/Text';
 import { SPACING } from '../../ui/theme';
 import { formatCount } from '../../utils/formatNumbers';
-import { getMatchingErrorMessage } from '../../utils/matchingErrors';
+import { getMatchingErrorMessage } from '../../utils/matching/matchingErrors';
 import { MatchingLayout } from './MatchingLayout';
 import { PartnerCard } from './PartnerCard';
 import { StepTitle } from './StepTitle';

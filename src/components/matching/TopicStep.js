@@ -3,7 +3,7 @@ import { useProfile } from '../../hooks/useProfile';
 import { useIsOffline } from '../../hooks/useSync';
 import { Button } from '../../ui/Button';
 import { PageTitle } from '../../ui/PageTitle';
-import { getMatchingErrorMessage } from '../../utils/matchingErrors';
+import { getMatchingErrorMessage } from '../../utils/matching/matchingErrors';
 import { CommunityRulesLink } from '../common/CommunityRulesLink';
 import { getDefaultTopic } from './getDefaultTopic';
 import { MatchingLayout } from './MatchingLayout';

@@ -2,7 +2,7 @@ import { memo } from 'react';
 import { useTaskOrCopy } from '../../hooks/useTasks';
 import { useTaskSearch } from '../../hooks/useTaskSearch';
 import { formatNumber } from '../../utils/formatNumbers';
-import { getSearchSnippet } from '../../utils/searchTasks';
+import { getSearchSnippet } from '../../utils/tasks/searchTasks';
 import { SyncBanners } from '../sync/SyncBanners';
 import { TaskList } from '../tasks/TaskList';
 import { TaskRow } from '../tasks/TaskRow';

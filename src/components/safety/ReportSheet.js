@@ -14,7 +14,11 @@ import { Sheet } from '../../ui/Sheet';
 import { TextField } from '../../ui/TextField';
 import { SPACING } from '../../ui/theme';
 import { getErrorMessage } from '../../utils/callableErrors';
-import { formatReportReason, REPORT_CATEGORIES, reportFormSchema } from '../../utils/reportForm';
+import {
+  formatReportReason,
+  REPORT_CATEGORIES,
+  reportFormSchema,
+} from '../../utils/chat/reportForm';
 import { OfflineStrip } from '../sync/OfflineStrip';
 
 const ERROR_MESSAGES = {

@@ -18,7 +18,7 @@ import {
   getTaskFormValues,
   removeBlankSteps,
   taskFormSchema,
-} from '../../utils/taskForm';
+} from '../../utils/tasks/taskForm';
 import { FormExitGuard } from '../common/FormExitGuard';
 import { DueDateField } from './DueDateField';
 import { StepsField } from './StepsField';

@@ -10,7 +10,7 @@ import { IconButton } from '../../ui/IconButton';
 import { TextInput } from '../../ui/TextInput';
 import { createThemedStyles, RADIUS, SPACING } from '../../ui/theme';
 import { formatClockTime, formatWeekdayDate, parseTimeOfDay } from '../../utils/formatDates';
-import { REPEAT_LABELS } from '../../utils/repeatLabels';
+import { REPEAT_LABELS } from '../../utils/tasks/repeatLabels';
 
 const CHIP_LABEL_FORMATTERS = {
   dueDate: formatWeekdayDate,

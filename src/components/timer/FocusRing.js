@@ -4,7 +4,7 @@ import { Icon } from '../../ui/Icon';
 import { ProgressRing } from '../../ui/ProgressRing';
 import { SPACING } from '../../ui/theme';
 import { formatStopwatch } from '../../utils/formatNumbers';
-import { formatDuration } from '../../utils/timerText';
+import { formatDuration } from '../../utils/timer/timerText';
 import { TimerCaption } from './TimerCaption';
 import { TimerDigits } from './TimerDigits';
 

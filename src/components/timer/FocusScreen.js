@@ -10,7 +10,7 @@ import { Screen } from '../../ui/Screen';
 import { ScreenHeader } from '../../ui/ScreenHeader';
 import { Text } from '../../ui/Text';
 import { SPACING } from '../../ui/theme';
-import { getTargetSec } from '../../utils/timerTarget';
+import { getTargetSec } from '../../utils/timer/timerTarget';
 import { SyncBanners } from '../sync/SyncBanners';
 import { FocusRing } from './FocusRing';
 import { KeepScreenAwake } from './KeepScreenAwake';

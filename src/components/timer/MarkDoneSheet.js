@@ -7,7 +7,7 @@ import { RewardBadge } from '../../ui/RewardBadge';
 import { Sheet } from '../../ui/Sheet';
 import { Text } from '../../ui/Text';
 import { SPACING } from '../../ui/theme';
-import { formatDuration } from '../../utils/timerText';
+import { formatDuration } from '../../utils/timer/timerText';
 
 /** `task` is the task as it was at the stop; it can be edited, split or deleted afterwards. */
 export function MarkDoneSheet({ task, session, onClose }) {

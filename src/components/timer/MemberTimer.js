@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 import { createThemedStyles, RADIUS } from '../../ui/theme';
-import { TIMER_STATE_LABELS } from '../../utils/timerText';
+import { TIMER_STATE_LABELS } from '../../utils/timer/timerText';
 import { TimerCaption } from './TimerCaption';
 import { TimerDigits } from './TimerDigits';
 

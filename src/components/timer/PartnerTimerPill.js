@@ -3,7 +3,7 @@ import { usePartner } from '../../hooks/usePartner';
 import { usePartnerTimer } from '../../hooks/usePartnerTimer';
 import { Avatar } from '../../ui/Avatar';
 import { createThemedStyles, RADIUS, SPACING } from '../../ui/theme';
-import { TIMER_STATE_LABELS } from '../../utils/timerText';
+import { TIMER_STATE_LABELS } from '../../utils/timer/timerText';
 import { TimerCaption } from './TimerCaption';
 import { TimerDigits } from './TimerDigits';
 

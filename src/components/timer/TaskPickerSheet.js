@@ -10,7 +10,7 @@ import { SearchField } from '../../ui/SearchField';
 import { SectionList } from '../../ui/SectionList';
 import { Sheet } from '../../ui/Sheet';
 import { SkeletonRows } from '../../ui/SkeletonRows';
-import { getPlanningDetails } from '../../utils/taskDetails';
+import { getPlanningDetails } from '../../utils/tasks/taskDetails';
 import { PickerRow } from './PickerRow';
 
 function NewTaskRow({ quickAdd: { parsed, error, submitTask }, list }) {

@@ -6,7 +6,7 @@ import { usePauseAction } from '../../hooks/useTimerControls';
 import { Card } from '../../ui/Card';
 import { RADIUS, SPACING } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
-import { getSessionTitle } from '../../utils/timerText';
+import { getSessionTitle } from '../../utils/timer/timerText';
 import { KeepScreenAwake } from './KeepScreenAwake';
 import { TimerCaption } from './TimerCaption';
 import { TimerDigits } from './TimerDigits';

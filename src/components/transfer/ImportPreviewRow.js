@@ -6,7 +6,7 @@ import { Row } from '../../ui/Row';
 import { Text } from '../../ui/Text';
 import { SPACING } from '../../ui/theme';
 import { formatCount } from '../../utils/formatNumbers';
-import { getTaskDetails } from '../../utils/taskDetails';
+import { getTaskDetails } from '../../utils/tasks/taskDetails';
 import { quoteText } from '../../utils/transfer/taskDrafts';
 import { TaskDetails } from '../tasks/TaskDetails';
 

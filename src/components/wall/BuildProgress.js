@@ -7,7 +7,7 @@ import { ProgressBar } from '../../ui/ProgressBar';
 import { Text } from '../../ui/Text';
 import { MIN_TOUCH_SIZE, SPACING } from '../../ui/theme';
 import { formatCount } from '../../utils/formatNumbers';
-import { getFittedWidth, POSTER_ASPECT_RATIO } from '../../utils/wallGeometry';
+import { getFittedWidth, POSTER_ASPECT_RATIO } from '../../utils/wall/wallGeometry';
 import { OfflineStrip } from '../sync/OfflineStrip';
 import { EARN_BLOCKS_MESSAGE, EarnBlocksLink } from './EarnBlocksLink';
 import { TileGrid } from './TileGrid';

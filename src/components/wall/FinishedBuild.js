@@ -17,7 +17,11 @@ import { MeasuredView } from '../../ui/MeasuredView';
 import { Text } from '../../ui/Text';
 import { SPACING } from '../../ui/theme';
 import { formatCount } from '../../utils/formatNumbers';
-import { FRAME_ASPECT_RATIO, FRAME_INSET_RATIO, getFittedWidth } from '../../utils/wallGeometry';
+import {
+  FRAME_ASPECT_RATIO,
+  FRAME_INSET_RATIO,
+  getFittedWidth,
+} from '../../utils/wall/wallGeometry';
 import { OfflineStrip } from '../sync/OfflineStrip';
 import { PosterImage } from './PosterImage';
 

@@ -9,7 +9,7 @@ import { Icon } from '../../ui/Icon';
 import { Text } from '../../ui/Text';
 import { createThemedStyles, MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../ui/theme';
 import { formatCount } from '../../utils/formatNumbers';
-import { POSTER_ASPECT_RATIO } from '../../utils/wallGeometry';
+import { POSTER_ASPECT_RATIO } from '../../utils/wall/wallGeometry';
 import { PosterImage } from './PosterImage';
 
 function StatusBadge({ build, finishedCount }) {

@@ -5,7 +5,7 @@ import { ButtonRow } from '../../ui/ButtonRow';
 import { Sheet } from '../../ui/Sheet';
 import { SPACING } from '../../ui/theme';
 import { formatCount } from '../../utils/formatNumbers';
-import { FRAME_ASPECT_RATIO, getFittedWidth } from '../../utils/wallGeometry';
+import { FRAME_ASPECT_RATIO, getFittedWidth } from '../../utils/wall/wallGeometry';
 import { FramedPoster } from './FramedPoster';
 
 const WINDOW_HEIGHT_SHARE = 0.53;

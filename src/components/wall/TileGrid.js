@@ -1,7 +1,7 @@
 import { getTileCount } from '@focus-buddy-do/functions/domain/wall';
 import { StyleSheet, View } from 'react-native';
 import { RADIUS } from '../../ui/theme';
-import { POSTER_ASPECT_RATIO } from '../../utils/wallGeometry';
+import { POSTER_ASPECT_RATIO } from '../../utils/wall/wallGeometry';
 import { BuildTile } from './BuildTile';
 import { PosterImage } from './PosterImage';
 

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { getShelfClearance, Shelf } from '../../ui/artwork/Shelf';
 import { createThemedStyles, RADIUS } from '../../ui/theme';
 import { useRaisedToasts } from '../../ui/toastClearance';
-import { getSlotRects } from '../../utils/wallGeometry';
+import { getSlotRects } from '../../utils/wall/wallGeometry';
 import { DraggedPoster } from './DraggedPoster';
 import { PosterSheet } from './PosterSheet';
 import { TrayStatus } from './TrayStatus';

@@ -4,7 +4,7 @@ import { useSyncActions } from '../../hooks/useSync';
 import { Card } from '../../ui/Card';
 import { Skeleton } from '../../ui/Skeleton';
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../ui/theme';
-import { POSTER_ASPECT_RATIO } from '../../utils/wallGeometry';
+import { POSTER_ASPECT_RATIO } from '../../utils/wall/wallGeometry';
 import { WallEmptyState } from './WallEmptyState';
 
 const FAILURE_TEXTS = {

@@ -2,7 +2,7 @@ import { useCallback, useEffect, useState } from 'react';
 import { Gesture } from 'react-native-gesture-handler';
 import { useSharedValue, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN, scheduleOnUI } from 'react-native-worklets';
-import { findSlotIndexAt, getRectCenter } from '../../utils/wallGeometry';
+import { findSlotIndexAt, getRectCenter } from '../../utils/wall/wallGeometry';
 
 const LIFT_TIMING = { duration: 160 };
 

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { FRAME_ASPECT_RATIO, FRAME_INSET_RATIO } from '../../utils/wallGeometry';
+import { FRAME_ASPECT_RATIO, FRAME_INSET_RATIO } from '../../utils/wall/wallGeometry';
 import { useTheme } from '../theme';
 
 // A dark frame would be invisible on the dark theme's wall.

@@ -1,6 +1,6 @@
 import { listSteps } from '@focus-buddy-do/functions/domain/tasks';
 import { truncateText } from '@focus-buddy-do/functions/domain/text';
-import { normalizeSearchText } from './normalizeSearchText';
+import { normalizeSearchText } from '../normalizeSearchText';
 
 const MAX_SNIPPET_LENGTH = 80;
 const SNIPPET_LEADING_LENGTH = 20;

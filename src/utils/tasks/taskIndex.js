@@ -1,4 +1,4 @@
-import { updateSortedArray } from './sortedArrays';
+import { updateSortedArray } from '../sortedArrays';
 import { compareByDueDate, compareByPriority } from './taskOrder';
 
 export const EMPTY_LIST_TASKS = { open: [], done: [] };

@@ -1,5 +1,5 @@
 import { taskChangesSchema } from '@focus-buddy-do/functions/domain/tasks';
-import { getChangedFields } from './forms';
+import { getChangedFields } from '../forms';
 
 export function getTaskFormValues(task) {
   const { listId, title, notes, dueDate, reminderTime, important, estimateMin, repeatRule, steps } =

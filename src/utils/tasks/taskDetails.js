@@ -1,6 +1,6 @@
-import { formatRelativeDate } from './formatDates';
+import { formatRelativeDate } from '../formatDates';
 import { REPEAT_LABELS } from './repeatLabels';
-import { TIMER_STATE_LABELS } from './timerText';
+import { TIMER_STATE_LABELS } from '../timer/timerText';
 
 function getDueDateDetail({ dueDate }, calendar) {
   const detail = { key: 'dueDate', icon: 'calendar', text: formatRelativeDate(dueDate, calendar) };

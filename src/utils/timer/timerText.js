@@ -1,6 +1,6 @@
 import { secondsInMinute } from 'date-fns/constants';
 import { secondsToMinutes } from 'date-fns/secondsToMinutes';
-import { formatCount, formatMinutes, formatStopwatch } from './formatNumbers';
+import { formatCount, formatMinutes, formatStopwatch } from '../formatNumbers';
 
 /** Each label completes "Jonas is …". */
 export const TIMER_STATE_LABELS = {

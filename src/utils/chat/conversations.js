@@ -1,7 +1,7 @@
 import { getTopicLabel } from '@focus-buddy-do/functions/domain/matches';
 import { getUnreadCount } from '@focus-buddy-do/functions/domain/messages';
 import { getLocalDate } from '@focus-buddy-do/functions/domain/timezones';
-import { formatClockTime, formatRelativeDate } from './formatDates';
+import { formatClockTime, formatRelativeDate } from '../formatDates';
 
 function getActivityTime(match) {
   return match.lastMessage?.createdAt ?? match.activatedAt;

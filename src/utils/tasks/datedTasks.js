@@ -1,7 +1,7 @@
 // `datedTasks` is the task index's array of open tasks with a due date, earliest first.
 import { getLocalDate } from '@focus-buddy-do/functions/domain/timezones';
 import { millisecondsInDay } from 'date-fns/constants';
-import { findPartitionIndex } from './sortedArrays';
+import { findPartitionIndex } from '../sortedArrays';
 
 /** Returns the number of tasks due on or before `date`. */
 export function countTasksDueBy(datedTasks, date) {

@@ -1,5 +1,5 @@
 import { reportReasonSchema } from '@focus-buddy-do/functions/domain/reports';
-import { getFormErrors } from './forms';
+import { getFormErrors } from '../forms';
 import { formatReportReason, REPORT_CATEGORIES, reportFormSchema } from './reportForm';
 
 const getErrors = (category, details) => getFormErrors(reportFormSchema, { category, details });

@@ -3,7 +3,7 @@ import {
   MATCH_ERROR_CODES,
   MAX_ACTIVE_MATCH_COUNT,
 } from '@focus-buddy-do/functions/domain/matches';
-import { getErrorMessage } from './callableErrors';
+import { getErrorMessage } from '../callableErrors';
 
 const MESSAGES_BY_ERROR_CODE = {
   // Search is offered only to a visible profile, so the change has not reached the server yet.

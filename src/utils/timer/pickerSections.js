@@ -1,4 +1,4 @@
-import { searchTasks } from './searchTasks';
+import { searchTasks } from '../tasks/searchTasks';
 
 /**
  * Returns the task picker's sections of open tasks that match `query`. With a `matchId`, its shared
