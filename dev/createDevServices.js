@@ -4,7 +4,7 @@ import { createAuthService } from '../src/services/authService';
 import { createBackend } from '../src/services/backend';
 import { chooseTestAccount } from './AccountChooser';
 import { connectToEmulators } from './emulatorFirebase.mjs';
-import { authPersistence, platformServices } from './platformParts';
+import { authPersistence, platformServices } from './platformAdapters';
 import { createPushFake } from './push-fake';
 
 /** Returns App's `services` prop, with the emulators and an account chooser in place of Google. */

@@ -2,7 +2,7 @@ import { registerRootComponent } from 'expo';
 import { App } from '../App';
 import { AccountChooser } from './AccountChooser';
 import { createDevServices } from './createDevServices';
-import { PhoneFrame } from './platformParts';
+import { PhoneFrame } from './platformAdapters';
 
 const services = createDevServices();
 

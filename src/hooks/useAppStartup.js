@@ -2,7 +2,8 @@ import { useEffect } from 'react';
 import { loadAppearance, useAppearanceStore } from '../stores/appearanceStore';
 import { startCalendarUpdates } from '../stores/calendarStore';
 import { setServices } from '../stores/runtime';
-import { startSession, useSessionStore } from '../stores/sessionStore';
+import { startSessionListeners } from '../stores/sessionListeners';
+import { useSessionStore } from '../stores/sessionStore';
 
 /** Connects the stores to `services`. Returns whether the first screen is known. */
 export function useAppStartup(services) {
@@ -10,10 +11,10 @@ export function useAppStartup(services) {
     setServices(services);
     loadAppearance();
     const stopCalendarUpdates = startCalendarUpdates();
-    const stopSession = startSession();
+    const stopSessionListeners = startSessionListeners();
     return () => {
       stopCalendarUpdates();
-      stopSession();
+      stopSessionListeners();
     };
   }, [services]);
 

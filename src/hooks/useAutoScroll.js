@@ -27,11 +27,16 @@ export function useAutoScroll() {
     previousOffset.current = contentOffset.y;
   }
 
+  // FlashList's scrollToEnd finishes in a timeout, which throws if the list has unmounted by then.
+  function keepEndVisible({ animated }) {
+    if (isAtEnd) listRef.current?.getNativeScrollRef()?.scrollToEnd({ animated });
+  }
+
   const listProps = {
     ref: listRef,
     onScroll: trackScrollPosition,
-    onContentSizeChange: () => isAtEnd && scrollToEnd(),
-    onLayout: () => isAtEnd && listRef.current?.scrollToEnd({ animated: false }),
+    onContentSizeChange: () => keepEndVisible({ animated: !isMotionReduced }),
+    onLayout: () => keepEndVisible({ animated: false }),
   };
   return { isAtEnd, scrollToEnd, listProps };
 }

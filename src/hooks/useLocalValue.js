@@ -1,10 +1,10 @@
 import { useCallback } from 'react';
 import { useDocumentStore } from '../stores/documentStore';
-import { setLocalValue } from '../stores/localValues';
+import { selectLocalValue, setLocalValue } from '../stores/localValues';
 
 /** Like useState, for a per-account value that survives a restart. Undefined until it is set. */
 export function useLocalValue(key) {
-  const value = useDocumentStore((state) => state.localValues[key]?.value);
+  const value = useDocumentStore((state) => selectLocalValue(state, key));
   const setValue = useCallback((newValue) => setLocalValue(key, newValue), [key]);
   return [value, setValue];
 }

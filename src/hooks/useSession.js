@@ -1,8 +1,7 @@
 import { selectProfile, useDocumentStore } from '../stores/documentStore';
-import { deleteAccount, signIn, signOut, useSessionStore } from '../stores/sessionStore';
+import { sessionActions } from '../stores/sessionActions';
+import { useSessionStore } from '../stores/sessionStore';
 import { useIsLoaded } from './useSync';
-
-const sessionActions = { signIn, signOut, deleteAccount };
 
 export const useSessionActions = () => sessionActions;
 export const useAccount = () => useSessionStore((state) => state.account);

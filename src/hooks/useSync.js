@@ -9,6 +9,10 @@ export const useIsOffline = () => useSyncStatusStore(selectIsOffline);
 export const usePendingCount = () => useSyncStatusStore((status) => status.pendingCount);
 export const useRejectedEdits = () => useSyncStatusStore((status) => status.rejectedEdits);
 
+export function useUnreadableEditCount() {
+  return useSyncStatusStore((status) => status.unreadableEditCount);
+}
+
 /** Returns why edits are unsaved (`storage`, `rejected` or `delayed`), or null. */
 export function useSaveFailure() {
   return useSyncStatusStore((status) => {

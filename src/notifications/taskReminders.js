@@ -31,7 +31,7 @@ function selectEarliestTasks(datedTasks, nowMs) {
 
 /**
  * Returns the earliest future reminders of `datedTasks`, which is sorted by due date. Times follow
- * the device's clock, so that a profile timezone left at home wakes no traveller at night.
+ * the device's clock, because the profile's timezone can be outdated during travel.
  */
 export function createTaskReminders({ datedTasks, lists, userId, nowMs }) {
   return selectEarliestTasks(datedTasks, nowMs).map((task) => ({

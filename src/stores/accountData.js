@@ -5,6 +5,7 @@ import { openSyncEngine } from '../sync/syncEngine';
 import { describeSupersededEdits } from '../utils/describeEdits';
 import { showToast } from '../utils/toasts';
 import { applyDocumentChanges, useDocumentStore } from './documentStore';
+import { announceRewardLimit } from './rewardLimit';
 import { getServices, getSyncEngine, setSyncEngine } from './runtime';
 import { useSyncStatusStore } from './syncStatusStore';
 import { applyTaskDocumentChanges, resetTaskStore } from './taskStore';
@@ -18,8 +19,12 @@ const observer = {
   onStatusChange: useSyncStatusStore.setState,
   onEditsSuperseded: (results) => showToast(describeSupersededEdits(results)),
   onDocumentsChange(collection, changes) {
-    if (collection === 'tasks') applyTaskDocumentChanges(changes);
-    else applyDocumentChanges(collection, changes);
+    if (collection === 'tasks') {
+      announceRewardLimit(changes);
+      applyTaskDocumentChanges(changes);
+    } else {
+      applyDocumentChanges(collection, changes);
+    }
   },
 };
 

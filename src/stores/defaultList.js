@@ -1,15 +1,16 @@
 import { compareByCreation } from '../utils/tasks/taskOrder';
 import { useDocumentStore } from './documentStore';
 import { listActions } from './listActions';
-import { getLocalValue, setLocalValue } from './localValues';
+import { getLocalValue, selectLocalValue, setLocalValue } from './localValues';
 
 export const INBOX_LIST_NAME = 'Inbox';
 const LAST_USED_LIST_KEY = 'lastUsedListId';
 
 /** Returns the private list for a task added outside a list, or undefined if there is none. */
-export function selectDefaultList({ lists, localValues }) {
+export function selectDefaultList(state) {
+  const { lists } = state;
   const privateLists = Object.values(lists).filter((list) => !list.isShared);
-  const lastUsedListId = localValues[LAST_USED_LIST_KEY]?.value;
+  const lastUsedListId = selectLocalValue(state, LAST_USED_LIST_KEY);
   return lists[lastUsedListId] ?? privateLists.sort(compareByCreation)[0];
 }
 

@@ -2,8 +2,12 @@
 import { useDocumentStore } from './documentStore';
 import { cacheDocuments, getSyncEngine } from './runtime';
 
+export function selectLocalValue(state, key) {
+  return state.localValues[key]?.value;
+}
+
 export function getLocalValue(key) {
-  return useDocumentStore.getState().localValues[key]?.value;
+  return selectLocalValue(useDocumentStore.getState(), key);
 }
 
 /** A `value` of undefined removes the key. */

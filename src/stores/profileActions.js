@@ -1,10 +1,15 @@
 import { newProfileSchema, profileChangesSchema } from '@focus-buddy-do/functions/domain/profiles';
-import { cacheDocuments, callFunction, enqueueEdit } from './runtime';
+import { enqueueEdit, getSyncEngine } from './runtime';
 import { getUserId } from './sessionStore';
 
 async function createProfile(values) {
-  const { user } = await callFunction('createProfile', newProfileSchema.validateSync(values));
-  cacheDocuments('users', [user]);
+  // A response that arrives after an account switch must not reach the new account's engine.
+  const engine = getSyncEngine();
+  const { user } = await engine.callFunction(
+    'createProfile',
+    newProfileSchema.validateSync(values),
+  );
+  engine.updateCache('users', { changedDocuments: [user] });
 }
 
 function updateProfile(changes) {

@@ -18,3 +18,19 @@ export const useSyncStatusStore = create(() => ({
 export function selectIsOffline(status) {
   return status.isDisconnected || status.hasListenerError;
 }
+
+/** Resolves when the queue next becomes empty, or after `timeoutMs`. */
+export function waitForEmptyQueue(timeoutMs) {
+  return new Promise((resolve) => {
+    const timeoutId = setTimeout(stopWaiting, timeoutMs);
+    const unsubscribe = useSyncStatusStore.subscribe(({ pendingCount }) => {
+      if (pendingCount === 0) stopWaiting();
+    });
+
+    function stopWaiting() {
+      clearTimeout(timeoutId);
+      unsubscribe();
+      resolve();
+    }
+  });
+}

@@ -2,14 +2,12 @@ import {
   createNextOccurrence,
   needsNextOccurrence,
 } from '@focus-buddy-do/functions/domain/repeats';
-import { MAX_REWARDED_TASKS_PER_DAY } from '@focus-buddy-do/functions/domain/rewards';
 import { newTaskSchema, taskChangesSchema } from '@focus-buddy-do/functions/domain/tasks';
 import { playLightHaptic } from '../services/haptics';
 import { createId } from '../services/ids';
 import { showToast } from '../utils/toasts';
 import { useCalendarStore } from './calendarStore';
 import { recordListUse } from './defaultList';
-import { useDocumentStore } from './documentStore';
 import { enqueueEdit, getSyncEngine } from './runtime';
 import { getTask, holdTaskPosition } from './taskStore';
 
@@ -39,10 +37,6 @@ async function completeTask(taskId) {
   }
   playLightHaptic();
   holdTaskPosition(taskId);
-  const rewardedCount = useDocumentStore.getState().dailyStats[today]?.rewardedCount ?? 0;
-  if (!task.rewarded && rewardedCount >= MAX_REWARDED_TASKS_PER_DAY) {
-    showToast(`Done! Only the first ${MAX_REWARDED_TASKS_PER_DAY} tasks of a day earn Blocks.`);
-  }
   await getSyncEngine().enqueueEdits([edit]);
 }
 

@@ -1,15 +1,10 @@
-import { MUTATION_TYPES } from '@focus-buddy-do/functions/domain/mutations';
-import { applyResults } from './applyResults';
-import { startCollectionListener } from './collectionListener';
-import { CACHED_COLLECTIONS, getCollectionQueries } from './collections';
-import { partitionEntries } from './dependencies';
 import { loadDocumentCache } from './documentCache';
-import { correctEditTimes, getMinEditTime } from './editTimes';
-import { createListenerRegistry } from './listenerRegistry';
+import { createEditController } from './editController';
+import { correctEditTimes } from './editTimes';
 import { createLocalView } from './localView';
 import { loadMutationQueue } from './mutationQueue';
+import { createQuerySubscriptions } from './querySubscriptions';
 import { createQueueSender } from './queueSender';
-import { redirectEntry } from './redirectEntry';
 import { createServerClock } from './serverClock';
 import { createStorageWriter } from './storageWriter';
 
@@ -18,7 +13,7 @@ import { createStorageWriter } from './storageWriter';
  * `onDocumentsChange(collection, changes)`, `onStatusChange(fields)` and `onEditsSuperseded(results)`.
  */
 export async function openSyncEngine(options) {
-  const { account, deviceId, storage, backend, clock, createId, observer } = options;
+  const { account, deviceId, storage, backend, clock, observer } = options;
   const { userId } = account;
   let isOpen = true;
 
@@ -33,27 +28,10 @@ export async function openSyncEngine(options) {
   ]);
   const view = createLocalView({ userId, cache, queue, onDocumentsChange });
   const serverClock = createServerClock({ backend, cache, clock });
-  const registry = createListenerRegistry({ onStatusChange });
+  const dependencies = { ...options, userId, cache, queue, view, serverClock, onStatusChange };
+  const editController = createEditController(dependencies);
+  const subscriptions = createQuerySubscriptions({ ...dependencies, updateCache });
   const sender = createQueueSender({ queue, requestResults, onResults, onStatusChange });
-  const syncedCollections = new Set();
-
-  function reportQueueStatus() {
-    const entries = queue.listEntries();
-    const rejectedEdits = entries
-      .filter((entry) => entry.errorCode)
-      .map(({ mutation, errorCode }) => ({
-        mutation,
-        errorCode,
-        target: view.resolveDocument(MUTATION_TYPES[mutation.type].collection, mutation.targetId),
-      }));
-    const unreadableEditCount = queue.getUnreadableCount();
-    onStatusChange({ pendingCount: entries.length, rejectedEdits, unreadableEditCount });
-  }
-
-  function reportLoadedCollections() {
-    const isLoaded = (collection) => cache.getCursor(collection) !== undefined;
-    onStatusChange({ loadedCollections: CACHED_COLLECTIONS.filter(isLoaded) });
-  }
 
   async function requestResults(batch) {
     const mutations = await correctEditTimes(batch, { clock, serverClock });
@@ -63,24 +41,14 @@ export async function openSyncEngine(options) {
 
   function onResults(batch, results) {
     if (!isOpen) return;
-    const supersededResults = applyResults({ cache, queue, view }, batch, results);
-    reportQueueStatus();
+    const supersededResults = editController.settleBatch(batch, results);
     if (supersededResults.length > 0) observer.onEditsSuperseded(supersededResults);
-  }
-
-  function redirectQueuedEntries() {
-    for (const entry of queue.listEntries()) {
-      const redirectedEntry = redirectEntry(entry, { cache, userId });
-      if (redirectedEntry === entry) continue;
-      queue.replaceEntries([redirectedEntry]);
-      view.publishEntries([entry, redirectedEntry]);
-    }
   }
 
   function updateCache(collection, { changedDocuments = [], removedIds = [] }) {
     const changedIds = cache.upsertDocuments(collection, changedDocuments);
     cache.removeDocuments(collection, removedIds);
-    if (changedDocuments.some(({ splitAt }) => splitAt)) redirectQueuedEntries();
+    if (changedDocuments.some(({ splitAt }) => splitAt)) editController.redirectQueuedEdits();
     view.publishDocuments(collection, changedIds.concat(removedIds));
   }
 
@@ -96,8 +64,8 @@ export async function openSyncEngine(options) {
 
   ['lists', 'tasks'].forEach(removeUnusedTombstones);
   view.publishAll();
-  reportQueueStatus();
-  reportLoadedCollections();
+  editController.reportQueueStatus();
+  subscriptions.reportLoadedCollections();
 
   return {
     updateCache,
@@ -105,6 +73,9 @@ export async function openSyncEngine(options) {
     getServerTime: serverClock.now,
     synchronizeClock: serverClock.synchronizeClock,
     startSending: sender.startSending,
+    discardEdit: editController.discardEdit,
+    discardUnreadableEdits: editController.discardUnreadableEdits,
+    subscribeToQuery: subscriptions.subscribeToQuery,
 
     /**
      * Displays `edits` (`{type, targetId, fields, nextOccurrence?}`) at once and queues them.
@@ -112,83 +83,32 @@ export async function openSyncEngine(options) {
      */
     async enqueueEdits(edits) {
       if (!isOpen) return false;
-      // Each edit gets its own millisecond, so that sorting by creation time keeps their order.
-      const firstEditTimeMs = clock.now() - edits.length + 1;
-      const entries = edits.map(({ nextOccurrence, ...edit }, index) => {
-        const mutation = { ...edit, id: createId(), updatedAt: firstEditTimeMs + index };
-        const minEditTimeMs = getMinEditTime(mutation, { cache, serverClock });
-        return redirectEntry({ mutation, minEditTimeMs, nextOccurrence }, { cache, userId });
-      });
-      queue.appendEntries(entries);
-      view.publishEntries(entries);
-      reportQueueStatus();
+      editController.appendEdits(edits);
       return writer.flushWrites().finally(() => {
         sender.drainQueue();
       });
     },
 
-    /** Removes the rejected mutation `mutationId` and the edits that depend on it. */
-    discardEdit(mutationId) {
-      const isDiscarded = ({ mutation }) => mutation.id === mutationId;
-      const { blocked } = partitionEntries(queue.listEntries(), isDiscarded);
-      queue.removeEntries(blocked);
-      view.publishEntries(blocked);
-      reportQueueStatus();
-    },
-
-    discardUnreadableEdits() {
-      queue.removeUnreadableValues();
-      reportQueueStatus();
-    },
-
     retryRejectedEdits() {
-      const rejectedEntries = queue.listEntries().filter((entry) => entry.errorCode);
-      queue.replaceEntries(rejectedEntries.map(({ errorCode, ...entry }) => entry));
-      reportQueueStatus();
+      editController.clearRejections();
       return sender.drainQueue();
     },
 
     /** Retries failed writes, listeners and requests without waiting for their backoff. */
     retryFailures() {
       writer.flushWrites();
-      registry.restartFailedListeners();
+      subscriptions.restartFailedListeners();
       return sender.drainQueue();
     },
 
-    /** Keeps `collection` up to date until the engine closes. A second call changes nothing. */
     syncCollection(collection) {
-      if (!isOpen || syncedCollections.has(collection)) return;
-      syncedCollections.add(collection);
-      startCollectionListener(
-        { backend, cache, registry, serverClock, updateCache },
-        {
-          collection,
-          query: getCollectionQueries(account)[collection],
-          onSnapshot({ isFromCache }) {
-            // This listener runs for the whole session, so it represents the connection.
-            if (collection === 'users') onStatusChange({ isDisconnected: isFromCache });
-            reportLoadedCollections();
-          },
-        },
-      );
-    },
-
-    /** Listens to an uncached query, with backoff after an error. Returns the stop function. */
-    subscribeToQuery(query, onSnapshot) {
-      function attachListener({ onConnected, onError }) {
-        function handleSnapshot(snapshot) {
-          if (!snapshot.isFromCache) onConnected();
-          onSnapshot(snapshot);
-        }
-        return backend.subscribeToQuery(query, handleSnapshot, onError);
-      }
-      return registry.startListener(attachListener).stopListener;
+      if (isOpen) subscriptions.syncCollection(collection);
     },
 
     closeEngine() {
       isOpen = false;
       sender.stopSending();
-      registry.stopAllListeners();
+      subscriptions.stopAllListeners();
       return writer.closeWriter();
     },
   };

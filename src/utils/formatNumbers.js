@@ -1,3 +1,5 @@
+import { minutesInHour, secondsInHour, secondsInMinute } from 'date-fns/constants';
+
 export function formatNumber(value) {
   return value.toLocaleString('en-US');
 }
@@ -9,16 +11,16 @@ export function formatCount(count, singularNoun) {
 
 /** formatMinutes(95) is "1 h 35 min". */
 export function formatMinutes(totalMinutes) {
-  const hours = Math.floor(totalMinutes / 60);
-  const minutes = totalMinutes % 60;
+  const hours = Math.floor(totalMinutes / minutesInHour);
+  const minutes = totalMinutes % minutesInHour;
   if (hours === 0) return `${minutes} min`;
   return minutes === 0 ? `${formatNumber(hours)} h` : `${formatNumber(hours)} h ${minutes} min`;
 }
 
 /** formatStopwatch(1122) is "18:42"; from one hour on, "1:02:05". */
 export function formatStopwatch(totalSec) {
-  const hours = Math.floor(totalSec / 3600);
-  const minutes = String(Math.floor(totalSec / 60) % 60).padStart(2, '0');
-  const seconds = String(totalSec % 60).padStart(2, '0');
+  const hours = Math.floor(totalSec / secondsInHour);
+  const minutes = String(Math.floor(totalSec / secondsInMinute) % minutesInHour).padStart(2, '0');
+  const seconds = String(totalSec % secondsInMinute).padStart(2, '0');
   return hours > 0 ? `${hours}:${minutes}:${seconds}` : `${minutes}:${seconds}`;
 }

@@ -1,6 +1,4 @@
-function splitWords(displayName) {
-  return displayName.split(/\s+/).filter(Boolean);
-}
+import { splitWords } from './splitWords';
 
 export function getFirstName(displayName) {
   return splitWords(displayName)[0];

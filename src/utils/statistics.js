@@ -4,10 +4,11 @@ import {
   formatCalendarDate,
   parseCalendarDate,
 } from '@focus-buddy-do/functions/domain/calendarDates';
+import { daysInWeek } from 'date-fns/constants';
+import { secondsToMinutes } from 'date-fns/secondsToMinutes';
 import { startOfWeek } from 'date-fns/startOfWeek';
 
 export const CHART_DAY_COUNT = 30;
-const DAYS_PER_WEEK = 7;
 
 function listDates(firstDate, dayCount) {
   return Array.from({ length: dayCount }, (_, index) => addCalendarDays(firstDate, index));
@@ -43,7 +44,7 @@ export function getAverageRate(points) {
 
 /** Returns `{date, countsForStreak}` for the seven dates that end with `today`. */
 export function getStreakDays({ statsByDate, today }) {
-  return listRecentDates(today, DAYS_PER_WEEK).map((date) => ({
+  return listRecentDates(today, daysInWeek).map((date) => ({
     date,
     countsForStreak: statsByDate[date]?.countsForStreak ?? false,
   }));
@@ -52,9 +53,9 @@ export function getStreakDays({ statsByDate, today }) {
 /** Returns `{date, doneCount, focusMinutes}` for the calendar week that contains `today`. */
 export function getWeekDays({ statsByDate, today, weekStartsOn }) {
   const firstDate = formatCalendarDate(startOfWeek(parseCalendarDate(today), { weekStartsOn }));
-  return listDates(firstDate, DAYS_PER_WEEK).map((date) => ({
+  return listDates(firstDate, daysInWeek).map((date) => ({
     date,
     doneCount: statsByDate[date]?.doneCount ?? 0,
-    focusMinutes: Math.floor((statsByDate[date]?.focusSec ?? 0) / 60),
+    focusMinutes: secondsToMinutes(statsByDate[date]?.focusSec ?? 0),
   }));
 }

@@ -1,7 +1,6 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { useSaveFailure, useSyncActions } from '../../hooks/useSync';
-import { useUnreadableEditCount } from '../../hooks/useUnreadableEditCount';
+import { useSaveFailure, useSyncActions, useUnreadableEditCount } from '../../hooks/useSync';
 import { Banner } from '../../ui/Banner';
 import { SPACING } from '../../ui/theme';
 import { formatCount } from '../../utils/formatNumbers';

@@ -24,47 +24,49 @@ const MATCHERS = [
   inlinePattern: new RegExp(`(^|\\s)(${inlineSource})(?=[.,;:!]?(?:\\s|$))`, 'i'),
 }));
 
-function findNextPhrase({ text, endIndex, isInline, foundPhrases, referenceDate }) {
+function findNextPhrase({ text, searchLength, isInline, foundPhrases, referenceDate }) {
   for (const { kind, trailingPattern, inlinePattern, resolveValues } of MATCHERS) {
     if (foundPhrases.some((phrase) => phrase.kind === kind)) continue;
-    const match = (isInline ? inlinePattern : trailingPattern).exec(text.slice(0, endIndex));
+    const match = (isInline ? inlinePattern : trailingPattern).exec(text.slice(0, searchLength));
     if (!match) continue;
 
     const [, separator, phraseText] = match;
-    const start = match.index + separator.length;
-    const end = start + phraseText.length;
+    const startIndex = match.index + separator.length;
+    const endIndex = startIndex + phraseText.length;
     const candidate = {
       text: phraseText,
-      textBefore: text.slice(0, start),
-      textAfter: text.slice(end),
+      textBefore: text.slice(0, startIndex),
+      textAfter: text.slice(endIndex),
       referenceDate,
     };
     if (isBoundToPreviousWord(candidate) || (isInline && isBoundToNextWord(candidate))) continue;
     const values = resolveValues(candidate);
-    if (values) return { kind, text: phraseText, start, end, values };
+    if (values) return { kind, text: phraseText, startIndex, endIndex, values };
   }
   return null;
 }
 
-/** Returns at most one `{kind, text, start, end, values}` of each kind, in the order of `text`. */
+/** Returns at most one `{kind, text, startIndex, endIndex, values}` of each kind, in text order. */
 export function findPhrases(text, referenceDate) {
   const foundPhrases = [];
-  let endIndex = text.length;
+  let searchLength = text.length;
   for (const isInline of [false, true]) {
     let phrase;
-    while ((phrase = findNextPhrase({ text, endIndex, isInline, foundPhrases, referenceDate }))) {
+    while (
+      (phrase = findNextPhrase({ text, searchLength, isInline, foundPhrases, referenceDate }))
+    ) {
       foundPhrases.push(phrase);
-      if (!isInline) endIndex = phrase.start;
+      if (!isInline) searchLength = phrase.startIndex;
     }
   }
-  return foundPhrases.sort((first, second) => first.start - second.start);
+  return foundPhrases.sort((first, second) => first.startIndex - second.startIndex);
 }
 
 /** Returns `text` without `phrases` and without the separators that they leave behind. */
 export function removePhrases(text, phrases) {
-  return phrases.reduceRight((remainingText, { start, end }) => {
-    const textBefore = remainingText.slice(0, start).replace(/(?:[,;:]|\s[-–—])?\s*$/, '');
-    const textAfter = remainingText.slice(end);
+  return phrases.reduceRight((remainingText, { startIndex, endIndex }) => {
+    const textBefore = remainingText.slice(0, startIndex).replace(/(?:[,;:]|\s[-–—])?\s*$/, '');
+    const textAfter = remainingText.slice(endIndex);
     return textBefore ? textBefore + textAfter : textAfter.replace(/^[\s.,;:–—-]+/, '');
   }, text);
 }

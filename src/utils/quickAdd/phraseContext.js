@@ -1,4 +1,5 @@
 // The words around a phrase decide whether it schedules the task or belongs to the title.
+import { splitWords } from '../splitWords';
 
 function createWordSet(...wordGroups) {
   return new Set(wordGroups.join(' ').split(' '));
@@ -26,10 +27,6 @@ const PREPOSITION_PATTERN = /^(?:at|by|due|every|for|on|starting) /i;
 
 const CAPITALIZED_UNIT_PATTERN = / (?:Days?|Night|Minutes|Hours)\b/;
 const CAPITALIZED_ADVERB_PATTERN = /^(?:Today|Tomorrow|Tonight|Daily|Weekly|Monthly)\b/;
-
-function splitWords(text) {
-  return text.split(/\s+/).filter(Boolean);
-}
 
 /** Matches "Watch 60 Minutes" and "Read USA Today". A title's first word is capitalized anyway. */
 function isProperName(text, previousWords) {

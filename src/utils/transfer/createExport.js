@@ -1,4 +1,5 @@
 import { listSteps } from '@focus-buddy-do/functions/domain/tasks';
+import { compareByCreation } from '../tasks/taskOrder';
 import { MAX_IMPORT_BYTES, MAX_IMPORT_LIST_COUNT, MAX_IMPORT_TASK_COUNT } from './importLimits';
 import { omitDefaultFields } from './taskDrafts';
 
@@ -23,9 +24,7 @@ const MAX_ENVELOPE_BYTES = 512;
 const MAX_TASK_BYTES_PER_FILE = MAX_IMPORT_BYTES - (MAX_IMPORT_LIST_COUNT + 1) * MAX_ENVELOPE_BYTES;
 
 function listInCreationOrder(documents) {
-  return documents
-    .filter(({ deletedAt }) => deletedAt === null)
-    .sort((first, second) => first.createdAt - second.createdAt || (first.id < second.id ? -1 : 1));
+  return documents.filter(({ deletedAt }) => deletedAt === null).sort(compareByCreation);
 }
 
 function serializeTask(task) {

@@ -1,3 +1,4 @@
+import { formatNumber } from '../formatNumbers';
 import { ImportError } from './ImportError';
 
 const MAX_IMPORT_MEGABYTES = 10;
@@ -10,7 +11,7 @@ const MAX_IMPORT_LINE_COUNT = 250_000;
 
 function createLimitError(limit, unit) {
   return new ImportError(
-    `You can import up to ${limit.toLocaleString('en-US')} ${unit} at a time. Split this into smaller parts.`,
+    `You can import up to ${formatNumber(limit)} ${unit} at a time. Split this into smaller parts.`,
   );
 }
 
@@ -34,7 +35,7 @@ export function assertListCount(listCount) {
 export function assertLineCount(text) {
   const lineCount = text.split('\n', MAX_IMPORT_LINE_COUNT + 1).length;
   if (lineCount > MAX_IMPORT_LINE_COUNT) {
-    const lineLimit = MAX_IMPORT_LINE_COUNT.toLocaleString('en-US');
+    const lineLimit = formatNumber(MAX_IMPORT_LINE_COUNT);
     throw createLimitError(MAX_IMPORT_TASK_COUNT, `tasks on ${lineLimit} lines`);
   }
 }

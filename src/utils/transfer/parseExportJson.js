@@ -5,7 +5,7 @@ import { ImportError } from './ImportError';
 import { assertTaskCount, countListTasks } from './importLimits';
 import { createTaskDraft, quoteText } from './taskDrafts';
 
-function createDamageError(cause) {
+function createCorruptExportError(cause) {
   return new ImportError(`This export is damaged: ${cause}. Export your lists again.`);
 }
 
@@ -43,13 +43,13 @@ function parseTask(task) {
 }
 
 function assertValidList(list, listIndex) {
-  if (!hasText(list?.name)) throw createDamageError(`list ${listIndex + 1} has no name`);
+  if (!hasText(list?.name)) throw createCorruptExportError(`list ${listIndex + 1} has no name`);
   if (!Array.isArray(list.tasks)) {
-    throw createDamageError(`the tasks of ${quoteText(list.name)} are missing`);
+    throw createCorruptExportError(`the tasks of ${quoteText(list.name)} are missing`);
   }
   const taskIndex = list.tasks.findIndex((task) => !hasText(task?.title));
   if (taskIndex !== -1) {
-    throw createDamageError(`task ${taskIndex + 1} of ${quoteText(list.name)} has no title`);
+    throw createCorruptExportError(`task ${taskIndex + 1} of ${quoteText(list.name)} has no title`);
   }
 }
 
@@ -57,7 +57,7 @@ function parseJson(text) {
   try {
     return JSON.parse(text);
   } catch {
-    throw createDamageError("it is incomplete or isn't valid JSON");
+    throw createCorruptExportError("it is incomplete or isn't valid JSON");
   }
 }
 
@@ -72,8 +72,8 @@ export function parseExportJson(text) {
       'This export is from a newer version of Focus Buddy Do. Update the app to import it.',
     );
   }
-  if (version !== EXPORT_VERSION) throw createDamageError("its version can't be read");
-  if (!Array.isArray(lists)) throw createDamageError('its lists are missing');
+  if (version !== EXPORT_VERSION) throw createCorruptExportError("its version can't be read");
+  if (!Array.isArray(lists)) throw createCorruptExportError('its lists are missing');
   lists.forEach(assertValidList);
   assertTaskCount(countListTasks(lists));
 

@@ -34,8 +34,8 @@ function groupLines(text, listName) {
     const item = parseLine(line);
     if (DIVIDER_PATTERN.test(item.title)) continue;
 
-    const { items } = groups[groups.length - 1];
-    const parentItem = items[items.length - 1];
+    const { items } = groups.at(-1);
+    const parentItem = items.at(-1);
     if (parentItem && item.indent >= parentItem.indent + MIN_STEP_INDENT) {
       parentItem.steps.push(item);
     } else {

@@ -10,7 +10,7 @@ import { browserFiles } from './preview/browserFiles';
 import { BrowserFrame } from './preview/BrowserFrame';
 import { browserNetwork } from './preview/browserNetwork';
 
-function createBrowserParts() {
+function createBrowserAdapters() {
   return {
     PhoneFrame: BrowserFrame,
     authPersistence: browserLocalPersistence,
@@ -22,7 +22,7 @@ function createBrowserParts() {
   };
 }
 
-function createPhoneParts() {
+function createPhoneAdapters() {
   return {
     PhoneFrame: Fragment,
     authPersistence: getReactNativePersistence(AsyncStorage),
@@ -31,4 +31,4 @@ function createPhoneParts() {
 }
 
 export const { PhoneFrame, authPersistence, platformServices } =
-  Platform.OS === 'web' ? createBrowserParts() : createPhoneParts();
+  Platform.OS === 'web' ? createBrowserAdapters() : createPhoneAdapters();

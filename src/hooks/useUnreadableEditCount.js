@@ -1,5 +1,0 @@
-import { useSyncStatusStore } from '../stores/syncStatusStore';
-
-export function useUnreadableEditCount() {
-  return useSyncStatusStore((status) => status.unreadableEditCount);
-}
