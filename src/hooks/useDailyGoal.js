@@ -3,6 +3,7 @@ import { playSuccessHaptic } from '../services/haptics';
 import { useDocumentStore } from '../stores/documentStore';
 import { useCalendar } from './useCalendar';
 import { useProfile } from './useProfile';
+import { useIsLoaded } from './useSync';
 
 /** Returns today's progress as the server has counted it. */
 export function useDailyGoal() {
@@ -15,9 +16,13 @@ export function useDailyGoal() {
 /** Plays the success haptic when a completion reaches the daily goal. */
 export function useDailyGoalHaptic() {
   const { doneCount, dailyGoal } = useDailyGoal();
-  const previousDoneCount = useRef(doneCount);
+  const isLoaded = useIsLoaded('dailyStats');
+  // Null until the first download, which is not a completion.
+  const previousDoneCount = useRef(null);
   useEffect(() => {
-    if (previousDoneCount.current < dailyGoal && doneCount >= dailyGoal) playSuccessHaptic();
-    previousDoneCount.current = doneCount;
-  }, [doneCount, dailyGoal]);
+    const wasBelowGoal =
+      previousDoneCount.current !== null && previousDoneCount.current < dailyGoal;
+    if (wasBelowGoal && doneCount >= dailyGoal) playSuccessHaptic();
+    if (isLoaded) previousDoneCount.current = doneCount;
+  }, [doneCount, dailyGoal, isLoaded]);
 }

@@ -14,9 +14,19 @@ import { startReminderUpdates } from '../stores/reminderSchedule';
 import { getServices } from '../stores/runtime';
 import { useUserId } from './useSession';
 
-function isRouteFocused(navigation, { name, params }) {
-  const focusedRoute = navigation.getCurrentRoute();
-  return focusedRoute.name === name && shallow(focusedRoute.params, params);
+function isSameRoute(first, second) {
+  return first.name === second.name && shallow(first.params, second.params);
+}
+
+/** Returns to `route` if it is already on the stack, so that Back never shows it a second time. */
+function openRoute(navigation, route) {
+  const { routes, index: focusedIndex } = navigation.getRootState();
+  const routeIndex = routes.findLastIndex((stackRoute) => isSameRoute(stackRoute, route));
+  if (routeIndex === -1) {
+    navigation.dispatch(StackActions.push(route.name, route.params));
+  } else if (routeIndex < focusedIndex) {
+    navigation.dispatch(StackActions.pop(focusedIndex - routeIndex));
+  }
 }
 
 /** Follows the system permission, and requests it once the account has a list. */
@@ -39,8 +49,7 @@ function useNotificationRouting(navigation) {
   useEffect(
     () =>
       getServices().push.onOpen(({ userId: recipientId, route }) => {
-        if (recipientId !== userId || isRouteFocused(navigation, route)) return;
-        navigation.dispatch(StackActions.push(route.name, route.params));
+        if (recipientId === userId) openRoute(navigation, route);
       }),
     [navigation, userId],
   );
@@ -53,7 +62,7 @@ export function useNotifications() {
   useNotificationRouting(navigation);
   useEffect(() => startReminderUpdates(), []);
   useEffect(
-    () => startChatNotifications((route) => isRouteFocused(navigation, route)),
+    () => startChatNotifications((route) => isSameRoute(navigation.getCurrentRoute(), route)),
     [navigation],
   );
 }

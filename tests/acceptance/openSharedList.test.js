@@ -1,0 +1,25 @@
+import { act, screen } from '@testing-library/react-native';
+import { startAppInConversation } from '../support/conversationActions';
+import { createTestConversation } from '../support/testConversation.mjs';
+import { pressButton } from '../support/userActions';
+
+let conversation;
+let device;
+
+beforeEach(async () => {
+  conversation = await createTestConversation();
+  device = await startAppInConversation(conversation);
+  await pressButton('Shared list');
+  await screen.findByText(/^Shared with Jonas/);
+});
+
+it('returns to the open conversation when its notification is tapped', async () => {
+  const route = { name: 'Conversation', params: { matchId: conversation.matchId } };
+
+  act(() => device.push.emitOpen({ userId: conversation.user.userId, route }));
+
+  await screen.findByLabelText('Message Jonas');
+  expect(screen.getAllByLabelText('Message Jonas', { includeHiddenElements: true })).toHaveLength(
+    1,
+  );
+});
