@@ -58,7 +58,8 @@ module.exports = function createAppConfig() {
     },
     plugins: [
       '@react-native-community/datetimepicker',
-      'expo-localization',
+      // The app is in English, and the wall's drag coordinates assume a left-to-right layout.
+      ['expo-localization', { supportsRTL: false }],
       [
         'expo-image-picker',
         {

@@ -1,5 +1,5 @@
 import { useSyncExternalStore } from 'react';
-import { isAppInBackground, subscribeToAppVisibility } from '../services/appVisibility';
+import { isAppInBackground, subscribeToAppVisibility } from '../services/appState';
 
 export function useIsAppActive() {
   return !useSyncExternalStore(subscribeToAppVisibility, isAppInBackground);

@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 import { TimerBar } from '../components/timer/TimerBar';
+import { TAB_LIST_PROPS } from '../ui/accessibility';
 import { BottomBar } from '../ui/BottomBar';
 import { CountBadge } from '../ui/CountBadge';
 import { Icon } from '../ui/Icon';
@@ -41,7 +42,7 @@ export function TabBar({ state, descriptors, navigation }) {
   return (
     <>
       <TimerBar />
-      <BottomBar role="tablist" style={styles.bar}>
+      <BottomBar {...TAB_LIST_PROPS} style={styles.bar}>
         {state.routes.map((route, index) => (
           <TabButton
             key={route.key}

@@ -119,7 +119,7 @@ export function createPushService({ storage }) {
 
     cancelNotification: cancelScheduledNotificationAsync,
 
-    /** Removes a presented notification from the notification centre. */
+    /** Removes a presented notification from the notification center. */
     dismissNotification: dismissNotificationAsync,
 
     /** Removes every scheduled and presented notification. */

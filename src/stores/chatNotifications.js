@@ -3,7 +3,7 @@ import {
   getChatNotificationId,
   hasUnreadMessages,
 } from '../notifications/chatNotification';
-import { isAppInBackground } from '../services/appVisibility';
+import { isAppInBackground } from '../services/appState';
 import { getProfile, useDocumentStore } from './documentStore';
 import { enqueuePushOperation, hasNotificationPermission } from './notificationStore';
 import { getServerTime } from './runtime';

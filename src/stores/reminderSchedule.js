@@ -1,7 +1,7 @@
 import { reconcileSchedule } from '../notifications/reconcileSchedule';
 import { createTaskReminders } from '../notifications/taskReminders';
 import { createTimerReminder } from '../notifications/timerReminder';
-import { subscribeToAppVisibility } from '../services/appVisibility';
+import { subscribeToAppVisibility } from '../services/appState';
 import { getProfile, useDocumentStore } from './documentStore';
 import {
   enqueuePushOperation,

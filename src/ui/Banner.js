@@ -1,4 +1,6 @@
 import { StyleSheet, View } from 'react-native';
+import { useAlertProps } from './accessibility';
+import { useIsLargeText } from './breakpoints';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { TextButton } from './TextButton';
@@ -10,22 +12,35 @@ const TONES = {
   danger: { background: 'dangerSoft', content: 'danger' },
 };
 
-/** A status strip. `detail` follows the message in a quieter style; `actions` are `{label, onPress}`. */
+/** A status strip. `detail` follows the message in a muted color; `actions` are `{label, onPress}`. */
 export function Banner({ tone = 'neutral', icon, message, detail, actions = [], style }) {
   const { colors } = useTheme();
+  const alertProps = useAlertProps(message);
+  const isLargeText = useIsLargeText();
   const { background, content } = TONES[tone];
   return (
-    <View style={[styles.banner, { backgroundColor: colors[background] }, style]}>
+    <View
+      style={[
+        styles.banner,
+        isLargeText && styles.wrappingBanner,
+        { backgroundColor: colors[background] },
+        style,
+      ]}
+    >
       <Icon name={icon} size={18} color={content} />
-      <Text role="alert" aria-live="polite" variant="caption" color="textMuted" style={styles.text}>
+      <Text {...alertProps} variant="caption" color="textMuted" style={styles.text}>
         <Text variant="caption" weight="semibold" color={content}>
           {message}
         </Text>
         {detail && ` · ${detail}`}
       </Text>
-      {actions.map((action) => (
-        <TextButton key={action.label} color={content} {...action} />
-      ))}
+      {actions.length > 0 && (
+        <View style={[styles.actions, isLargeText && styles.wrappedActions]}>
+          {actions.map((action) => (
+            <TextButton key={action.label} color={content} {...action} />
+          ))}
+        </View>
+      )}
     </View>
   );
 }
@@ -38,5 +53,8 @@ const styles = StyleSheet.create({
     paddingHorizontal: 14,
     borderRadius: RADIUS.input,
   },
+  wrappingBanner: { flexWrap: 'wrap', rowGap: 0 },
   text: { flex: 1, paddingVertical: SPACING.md },
+  actions: { flexDirection: 'row', gap: 10 },
+  wrappedActions: { width: '100%', justifyContent: 'flex-end' },
 });

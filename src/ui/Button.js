@@ -3,6 +3,7 @@ import { Icon } from './Icon';
 import { Text } from './Text';
 import { MIN_TOUCH_SIZE, RADIUS, SPACING, useTheme } from './theme';
 import { Touchable } from './Touchable';
+import { MAX_FONT_SCALE } from './typography';
 
 const VARIANTS = {
   primary: { background: 'primary', content: 'onPrimary' },
@@ -24,6 +25,7 @@ export function Button({
   trailing,
   isCompact,
   isBusy = false,
+  maxFontScale = MAX_FONT_SCALE,
   onPress,
   style,
   ...props
@@ -54,6 +56,7 @@ export function Button({
         weight="bold"
         color={content}
         align="center"
+        maxFontSizeMultiplier={maxFontScale}
         style={styles.label}
       >
         {label}

@@ -1,11 +1,12 @@
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Illustration } from './artwork/Illustration';
+import { useIsShortScreen } from './breakpoints';
 import { Text } from './Text';
 import { SPACING } from './theme';
 
 /** An illustration, a headline and a sentence. `children` are its actions. */
 export function EmptyState({ illustration = 'checklist', title, message, isCompact, children }) {
-  const isShortScreen = useWindowDimensions().height < 700;
+  const isShortScreen = useIsShortScreen();
   return (
     <View style={styles.container}>
       <Illustration name={illustration} width={isCompact || isShortScreen ? 160 : 248} />

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 /**
- * Calls `children` with its own `{width, height}` and centres the result, which never affects that
+ * Calls `children` with its own `{width, height}` and centers the result, which never affects that
  * size. It is transparent until the first layout.
  */
 export function MeasuredView({ style, children }) {

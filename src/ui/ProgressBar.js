@@ -1,10 +1,11 @@
 import { View } from 'react-native';
+import { clamp } from 'react-native-reanimated';
 import { createThemedStyles, RADIUS } from './theme';
 
-/** Decorative: nearby text states the figures. `progress` is clamped to [0, 1]. */
+/** Decorative: nearby text states the values. `progress` is clamped to [0, 1]. */
 export function ProgressBar({ progress, style }) {
   const styles = useStyles();
-  const percentage = Math.min(Math.max(progress, 0), 1) * 100;
+  const percentage = clamp(progress, 0, 1) * 100;
   return (
     <View style={[styles.track, style]}>
       <View style={[styles.fill, { width: `${percentage}%` }]} />

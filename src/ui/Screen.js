@@ -12,7 +12,7 @@ import { useBottomPadding } from './useBottomPadding';
 /**
  * The layout of every screen: safe areas, a fixed `header`, the content, and a `footer` of buttons
  * that stays above the keyboard. With `isScrollable` the content scrolls inside the page gutter and
- * the focused input is kept visible. Otherwise the content is full width, brings its own list, and
+ * the focused input is kept visible. Otherwise the content is full width, does its own scrolling, and
  * shrinks when the keyboard opens.
  */
 export function Screen({

@@ -1,4 +1,5 @@
 import { View } from 'react-native';
+import { TAB_LIST_PROPS } from './accessibility';
 import { Text } from './Text';
 import { createThemedStyles, RADIUS } from './theme';
 import { Touchable } from './Touchable';
@@ -10,7 +11,7 @@ const SEGMENT_INSET = 4;
 export function SegmentedControl({ options, selectedValue, onSelect, style }) {
   const styles = useStyles();
   return (
-    <View role="tablist" style={[styles.track, style]}>
+    <View {...TAB_LIST_PROPS} style={[styles.track, style]}>
       {options.map(({ value, label }) => {
         const isSelected = value === selectedValue;
         return (

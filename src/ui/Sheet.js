@@ -1,13 +1,5 @@
-import { useEffect, useState } from 'react';
-import {
-  Modal,
-  Platform,
-  Pressable,
-  ScrollView,
-  StyleSheet,
-  useWindowDimensions,
-  View,
-} from 'react-native';
+import { useEffect } from 'react';
+import { Modal, Pressable, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, {
@@ -20,33 +12,23 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { scheduleOnRN } from 'react-native-worklets';
 import { Text } from './Text';
 import { createThemedStyles, MOTION_DURATION_MS, RADIUS, SPACING } from './theme';
+import { MAX_CHROME_FONT_SCALE } from './typography';
 import { useBottomPadding } from './useBottomPadding';
+import { useSheetPresentation } from './useSheetPresentation';
 
 const SLIDE_TIMING = { duration: MOTION_DURATION_MS, easing: Easing.out(Easing.cubic) };
 const DISMISS_DISTANCE = 80;
 
-// iOS cannot present a modal in the same frame in which the previous one is dismissed.
-const IOS_PRESENTATION_DELAY_MS = 50;
-
-function useIsPresented() {
-  const [isPresented, setIsPresented] = useState(Platform.OS !== 'ios');
-  useEffect(() => {
-    if (isPresented) return undefined;
-    const timeoutId = setTimeout(() => setIsPresented(true), IOS_PRESENTATION_DELAY_MS);
-    return () => clearTimeout(timeoutId);
-  }, [isPresented]);
-  return isPresented;
-}
-
 /**
  * A bottom sheet that is open while mounted; mount one at a time. The backdrop, a downward drag and
- * Android's back button call `onClose`. With `isFullHeight` the content brings its own list.
+ * Android's back button call `onClose`. With `isFullHeight` `children` must do their own scrolling.
+ * `initialFocusRef` is the input to focus once the sheet has opened; use it instead of `autoFocus`.
  */
-export function Sheet({ title, subtitle, isFullHeight, onClose, children }) {
+export function Sheet({ title, subtitle, isFullHeight, initialFocusRef, onClose, children }) {
   const styles = useStyles();
-  const isPresented = useIsPresented();
+  const isPresented = useSheetPresentation(initialFocusRef);
   const windowHeight = useWindowDimensions().height;
-  const paddingTop = useSafeAreaInsets().top + SPACING.xxl;
+  const minBackdropHeight = useSafeAreaInsets().top + SPACING.xxl;
   const { paddingBottom, keyboardOverlap } = useBottomPadding();
   const offsetY = useSharedValue(windowHeight);
 
@@ -55,7 +37,12 @@ export function Sheet({ title, subtitle, isFullHeight, onClose, children }) {
   }, [isPresented, offsetY]);
 
   function dismissSheet() {
-    offsetY.set(withTiming(windowHeight, SLIDE_TIMING, () => scheduleOnRN(onClose)));
+    // A second dismissal or an unmount cancels the animation, which also runs its callback.
+    offsetY.set(
+      withTiming(windowHeight, SLIDE_TIMING, (isFinished) => {
+        if (isFinished) scheduleOnRN(onClose);
+      }),
+    );
   }
 
   const dragGesture = Gesture.Pan()
@@ -81,13 +68,14 @@ export function Sheet({ title, subtitle, isFullHeight, onClose, children }) {
         <KeyboardAvoidingView
           behavior="padding"
           keyboardVerticalOffset={-keyboardOverlap}
-          style={[styles.container, { paddingTop }]}
+          style={styles.fill}
         >
+          {/* VoiceOver taps the center of a control, so the panel must not overlap this one. */}
           <Pressable
             role="button"
             aria-label="Dismiss"
             onPress={dismissSheet}
-            style={StyleSheet.absoluteFill}
+            style={[{ height: minBackdropHeight }, !isFullHeight && styles.growingBackdrop]}
           />
           <Animated.View
             onAccessibilityEscape={dismissSheet}
@@ -102,7 +90,11 @@ export function Sheet({ title, subtitle, isFullHeight, onClose, children }) {
                   </Text>
                 )}
                 {subtitle && (
-                  <Text variant="callout" color="textMuted">
+                  <Text
+                    variant="callout"
+                    color="textMuted"
+                    maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}
+                  >
                     {subtitle}
                   </Text>
                 )}
@@ -129,7 +121,7 @@ export function Sheet({ title, subtitle, isFullHeight, onClose, children }) {
 const useStyles = createThemedStyles((colors) => ({
   fill: { flex: 1 },
   scrim: { backgroundColor: colors.scrim },
-  container: { flex: 1, justifyContent: 'flex-end' },
+  growingBackdrop: { flexGrow: 1 },
   panel: {
     flexShrink: 1,
     borderTopLeftRadius: RADIUS.sheet,

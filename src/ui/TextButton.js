@@ -15,7 +15,7 @@ export function TextButton({
   return (
     <Touchable label={accessibilityLabel} style={[styles.button, style]} {...props}>
       {icon && <Icon name={icon} size={18} color={color} />}
-      <Text variant="callout" weight="bold" color={color}>
+      <Text variant="callout" weight="bold" color={color} style={styles.label}>
         {label}
       </Text>
     </Touchable>
@@ -24,4 +24,5 @@ export function TextButton({
 
 const styles = StyleSheet.create({
   button: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: SPACING.xs },
+  label: { flexShrink: 1 },
 });

@@ -53,7 +53,6 @@ import Sun from 'lucide-react-native/icons/sun';
 import Target from 'lucide-react-native/icons/target';
 import Timer from 'lucide-react-native/icons/timer';
 import Trash from 'lucide-react-native/icons/trash';
-import Upload from 'lucide-react-native/icons/upload';
 import User from 'lucide-react-native/icons/user';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import UserX from 'lucide-react-native/icons/user-x';
@@ -117,7 +116,6 @@ export const ICONS = {
   target: Target,
   timer: Timer,
   trash: Trash,
-  upload: Upload,
   user: User,
   userPlus: UserPlus,
   userX: UserX,

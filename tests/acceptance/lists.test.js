@@ -25,6 +25,16 @@ describe('a new list', () => {
     expect(await screen.findByRole('heading', { name: 'Home' })).toBeOnTheScreen();
   });
 
+  it('keeps the typed name when the sheet is dismissed', async () => {
+    await enterText('List name', 'Home');
+    await pressButton('Dismiss');
+    await waitFor(() => expect(screen.queryByLabelText('List name')).not.toBeOnTheScreen());
+
+    await pressButton('New list');
+
+    expect(await screen.findByLabelText('List name')).toHaveDisplayValue('Home');
+  });
+
   it('keeps a name that is over the limit', async () => {
     await enterText('List name', 'x'.repeat(61));
 

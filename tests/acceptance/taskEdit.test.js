@@ -44,6 +44,14 @@ it('shows the saved values after a restart', async () => {
   ).toBeOnTheScreen();
 });
 
+it('completes the edited task with Mark done', async () => {
+  await enterText('Title', 'Read ch. 4');
+
+  await pressButton('Mark done');
+
+  await expectStoredTask({ title: 'Read ch. 4', done: true });
+});
+
 it('stores the optional fields', async () => {
   await enterText('Notes', 'Pages 40 to 62');
   await pressControl('switch', 'Important');

@@ -1,9 +1,10 @@
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useSessionActions } from '../../hooks/useSession';
 import { GoogleMark } from '../../ui/artwork/GoogleMark';
 import { Illustration } from '../../ui/artwork/Illustration';
 import { Banner } from '../../ui/Banner';
+import { useIsShortScreen } from '../../ui/breakpoints';
 import { Button } from '../../ui/Button';
 import { IconTile } from '../../ui/IconTile';
 import { Screen } from '../../ui/Screen';
@@ -20,7 +21,7 @@ const BENEFITS = [
 
 export function SignInScreen() {
   const { runAction: startSignIn, isBusy, error } = useAsyncAction(useSessionActions().signIn);
-  const isShortScreen = useWindowDimensions().height < 700;
+  const isShortScreen = useIsShortScreen();
   const footer = (
     <>
       <SignOutNotice />

@@ -5,7 +5,7 @@ import { Chip } from '../../ui/Chip';
 import { ChipGroup } from '../../ui/ChipGroup';
 import { ConversationNotice } from './ConversationNotice';
 
-const STARTERS = ['What are you working on?', 'Hi there!', 'Ready for 25 minutes?'];
+const SUGGESTED_MESSAGES = ['What are you working on?', 'Hi there!', 'Ready for 25 minutes?'];
 
 export function EmptyConversation({ match, partner }) {
   const { sendMessage } = useOutboxActions();
@@ -25,8 +25,8 @@ export function EmptyConversation({ match, partner }) {
       title={`Say hi to ${partner.firstName}`}
       message="Sharing your plan makes it easier to start."
     >
-      <ChipGroup style={styles.starters}>
-        {STARTERS.map((text) => (
+      <ChipGroup style={styles.suggestions}>
+        {SUGGESTED_MESSAGES.map((text) => (
           <Chip
             key={text}
             label={text}
@@ -41,5 +41,5 @@ export function EmptyConversation({ match, partner }) {
 }
 
 const styles = StyleSheet.create({
-  starters: { alignSelf: 'stretch', justifyContent: 'center' },
+  suggestions: { alignSelf: 'stretch', justifyContent: 'center' },
 });

@@ -3,6 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useCalendar } from '../../hooks/useCalendar';
+import { useOutboxMessages } from '../../hooks/useOutbox';
 import { usePartner } from '../../hooks/usePartner';
 import { useProfile } from '../../hooks/useProfile';
 import { Avatar } from '../../ui/Avatar';
@@ -18,9 +19,13 @@ export const ConversationRow = memo(function ConversationRow({ match }) {
   const { id: userId, timezone } = useProfile();
   const partner = usePartner(match.id);
   const timeText = formatActivityTime(match, useCalendar(), timezone);
-  const previewText = getPreviewText(match, userId);
+  const failedMessage = useOutboxMessages(match.id).findLast(({ status }) => status === 'failed');
+  const previewText = failedMessage
+    ? `Not sent: ${failedMessage.text}`
+    : getPreviewText(match, userId);
   const unreadCount = getUnreadCount(match, userId);
   const isUnread = unreadCount > 0;
+  const previewColor = isUnread ? 'text' : 'textMuted';
   const labelParts = [
     partner.displayName,
     match.state === 'ended' && 'ended',
@@ -54,7 +59,7 @@ export const ConversationRow = memo(function ConversationRow({ match }) {
           <Text
             variant="callout"
             weight={isUnread ? 'semibold' : 'medium'}
-            color={isUnread ? 'text' : 'textMuted'}
+            color={failedMessage ? 'danger' : previewColor}
             numberOfLines={1}
             align="left"
             style={styles.fill}

@@ -11,10 +11,10 @@ import { ChipGroup } from '../../ui/ChipGroup';
 import { PageTitle } from '../../ui/PageTitle';
 import { SectionHeader } from '../../ui/SectionHeader';
 import { getMatchingErrorMessage } from '../../utils/matching/matchingErrors';
+import { TopicChip } from '../common/TopicChip';
 import { getDefaultTopic } from '../matching/getDefaultTopic';
 import { MatchingLayout } from '../matching/MatchingLayout';
 import { MatchLimitStep } from '../matching/MatchLimitStep';
-import { TopicChip } from '../matching/TopicChip';
 import { InviteBenefits } from './InviteBenefits';
 
 export function CreateInviteStep({ onCreated }) {

@@ -52,7 +52,7 @@ export function ListMenuButton({ list }) {
         <ListNameSheet
           title="Rename list"
           submitLabel="Save"
-          initialName={list.name}
+          list={list}
           onSubmit={saveName}
           onClose={closeSheet}
         />

@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Animated, {
   interpolate,
   useAnimatedStyle,
@@ -8,12 +8,13 @@ import Animated, {
 } from 'react-native-reanimated';
 import { usePartner } from '../../hooks/usePartner';
 import { PatternBanner } from '../../ui/artwork/PatternBanner';
+import { useIsShortScreen } from '../../ui/breakpoints';
 import { Card } from '../../ui/Card';
 import { ChipGroup } from '../../ui/ChipGroup';
 import { Text } from '../../ui/Text';
 import { RADIUS, SPACING } from '../../ui/theme';
+import { TopicChip } from '../common/TopicChip';
 import { FramedAvatar } from './FramedAvatar';
-import { TopicChip } from './TopicChip';
 
 const ENTRANCE_SPRING = { duration: 300, dampingRatio: 0.6 };
 
@@ -32,7 +33,7 @@ function useEntranceStyle() {
 /** Introduces the other member of `match`. `children` appear below their topics. */
 export function PartnerCard({ match, children }) {
   const partner = usePartner(match.id);
-  const isShortScreen = useWindowDimensions().height < 700;
+  const isShortScreen = useIsShortScreen();
   const avatarSize = isShortScreen ? 72 : 100;
   const topics = new Set([match.topic, ...(match.profiles[partner.id]?.topics ?? [])]);
   return (

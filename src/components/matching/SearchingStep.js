@@ -8,11 +8,11 @@ import { Button } from '../../ui/Button';
 import { Text } from '../../ui/Text';
 import { SPACING } from '../../ui/theme';
 import { formatStopwatch } from '../../utils/formatNumbers';
+import { TopicChip } from '../common/TopicChip';
 import { FramedAvatar } from './FramedAvatar';
 import { MatchingLayout } from './MatchingLayout';
 import { PulsingRings } from './PulsingRings';
 import { StepTitle } from './StepTitle';
-import { TopicChip } from './TopicChip';
 
 const MAX_RINGS_SIZE = 320;
 

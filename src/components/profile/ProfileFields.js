@@ -1,12 +1,10 @@
-import { getTopicLabel } from '@focus-buddy-do/functions/domain/matches';
 import { MAX_TOPIC_COUNT, TOPICS } from '@focus-buddy-do/functions/domain/profiles';
 import { useState } from 'react';
-import { Chip } from '../../ui/Chip';
 import { ChipGroup } from '../../ui/ChipGroup';
 import { FieldError } from '../../ui/FieldError';
 import { SectionHeader } from '../../ui/SectionHeader';
 import { TextField } from '../../ui/TextField';
-import { TOPIC_ICONS } from '../../utils/topics';
+import { TopicChip } from '../common/TopicChip';
 import { AvatarField } from './AvatarField';
 import { TimezoneField } from './TimezoneField';
 
@@ -26,10 +24,9 @@ function TopicsField({ topics, onChange }) {
       <SectionHeader title={`Focus topics · ${topics.length} of ${MAX_TOPIC_COUNT}`} />
       <ChipGroup>
         {TOPICS.map((topic) => (
-          <Chip
+          <TopicChip
             key={topic}
-            label={getTopicLabel(topic)}
-            icon={TOPIC_ICONS[topic]}
+            topic={topic}
             isSelected={topics.includes(topic)}
             onPress={() => toggleTopic(topic)}
           />

@@ -3,7 +3,7 @@ import {
   MIN_DAILY_GOAL,
   profileChangesSchema,
 } from '@focus-buddy-do/functions/domain/profiles';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useForm } from '../../hooks/useForm';
 import { useProfile, useProfileActions } from '../../hooks/useProfile';
 import { Button } from '../../ui/Button';
@@ -14,6 +14,7 @@ import { TextField } from '../../ui/TextField';
 
 function DailyGoalSheet({ dailyGoal, onClose }) {
   const { updateProfile } = useProfileActions();
+  const inputRef = useRef(null);
   const form = useForm({
     initialValues: { dailyGoal: String(dailyGoal) },
     schema: profileChangesSchema,
@@ -29,10 +30,11 @@ function DailyGoalSheet({ dailyGoal, onClose }) {
     <Sheet
       title="Daily goal"
       subtitle="It fills your daily ring. One task a day is enough to keep your streak."
+      initialFocusRef={inputRef}
       onClose={onClose}
     >
       <TextField
-        autoFocus
+        ref={inputRef}
         selectTextOnFocus
         label="Tasks a day"
         inputMode="numeric"

@@ -3,10 +3,10 @@ import { Card } from '../../ui/Card';
 import { Text } from '../../ui/Text';
 import { SPACING } from '../../ui/theme';
 
-export function ChartCard({ title, subtitle, figure, children }) {
+export function ChartCard({ title, subtitle, valueText, children }) {
   return (
     <Card style={styles.card}>
-      <View accessible aria-label={`${title}: ${figure}, ${subtitle}`} style={styles.header}>
+      <View accessible aria-label={`${title}: ${valueText}, ${subtitle}`} style={styles.header}>
         <View style={styles.titles}>
           <Text weight="bold">{title}</Text>
           <Text variant="caption" color="textMuted">
@@ -14,7 +14,7 @@ export function ChartCard({ title, subtitle, figure, children }) {
           </Text>
         </View>
         <Text variant="heading" color="primary">
-          {figure}
+          {valueText}
         </Text>
       </View>
       {children}

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { View } from 'react-native';
+import { clamp } from 'react-native-reanimated';
 import { useCalendar } from '../../hooks/useCalendar';
 import { Text } from '../../ui/Text';
 import { formatWeekdayDate } from '../../utils/formatDates';
@@ -23,7 +24,7 @@ export function CompletionCard({ points }) {
   const announcedPoint = selectedPoint ?? points.at(-1);
 
   function selectIndex(index) {
-    setSelectedIndex(Math.min(Math.max(index, 0), points.length - 1));
+    setSelectedIndex(clamp(index, 0, points.length - 1));
   }
 
   function moveSelection({ nativeEvent: { actionName } }) {
@@ -34,11 +35,12 @@ export function CompletionCard({ points }) {
     <ChartCard
       title="Completion rate"
       subtitle="Last 30 days"
-      figure={formatRate(getAverageRate(points))}
+      valueText={formatRate(getAverageRate(points))}
     >
+      {/* iOS derives its adjustable trait from this role only, not from `role="slider"`. */}
       <View
         accessible
-        role="slider"
+        accessibilityRole="adjustable"
         aria-label="Completion rate by day"
         aria-valuetext={describePoint(announcedPoint, calendar)}
         accessibilityActions={ACCESSIBILITY_ACTIONS}

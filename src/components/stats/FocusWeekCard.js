@@ -9,7 +9,7 @@ import { ChartCard } from './ChartCard';
 
 const MAX_BAR_HEIGHT = 72;
 const MIN_BAR_HEIGHT = 6;
-// The scale of a quiet week, so that a few minutes do not fill the chart.
+// The lower bound of the axis maximum, so that a few minutes do not fill the chart.
 const MIN_SCALE_MINUTES = 30;
 
 function FocusBar({ date, focusMinutes, scaleMinutes }) {
@@ -46,7 +46,7 @@ export function FocusWeekCard({ days }) {
   const subtitle = totalMinutes > 0 ? 'Minutes by day' : 'Start a timer to fill this in';
 
   return (
-    <ChartCard title="Focus this week" subtitle={subtitle} figure={formatMinutes(totalMinutes)}>
+    <ChartCard title="Focus this week" subtitle={subtitle} valueText={formatMinutes(totalMinutes)}>
       <View style={styles.columns}>
         {days.map((day) => (
           <FocusBar key={day.date} {...day} scaleMinutes={scaleMinutes} />

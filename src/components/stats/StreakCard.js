@@ -39,7 +39,7 @@ export function StreakCard({ days }) {
 
   return (
     <Card variant="hero" style={styles.card}>
-      <View style={styles.figures}>
+      <View style={styles.summary}>
         <Icon name="flame" size={40} color="flame" isFilled={currentStreak > 0} />
         <View accessible aria-label={`Current streak: ${streakText}`} style={styles.currentStreak}>
           <Text variant="title" color="onHero">
@@ -73,7 +73,7 @@ export function StreakCard({ days }) {
 
 const useStyles = createThemedStyles((colors) => ({
   card: { gap: SPACING.md },
-  figures: { flexDirection: 'row', alignItems: 'center', gap: 10 },
+  summary: { flexDirection: 'row', alignItems: 'center', gap: 10 },
   currentStreak: { flex: 1 },
   bestStreak: { maxWidth: '35%', alignSelf: 'flex-end' },
   days: { flexDirection: 'row', justifyContent: 'space-between' },

@@ -12,6 +12,7 @@ import { EmptyState } from '../../ui/EmptyState';
 import { IconButton } from '../../ui/IconButton';
 import { Screen } from '../../ui/Screen';
 import { ScreenHeader } from '../../ui/ScreenHeader';
+import { TextButton } from '../../ui/TextButton';
 import { SPACING } from '../../ui/theme';
 import {
   getTaskChanges,
@@ -30,7 +31,7 @@ const HEADER_PROPS = { title: 'Edit task', backIcon: 'x', backLabel: 'Close' };
 /** `task` becomes undefined if the task is deleted while the form is open. */
 function TaskForm({ initialValues, task, onClose }) {
   const navigation = useNavigation();
-  const { updateTask, deleteTask } = useTaskActions();
+  const { updateTask, completeTask, deleteTask } = useTaskActions();
   const { saveAsNewTask } = useSyncActions();
   const { startSession } = useTimerActions();
   const [isConfirmingDeletion, setIsConfirmingDeletion] = useState(false);
@@ -38,6 +39,7 @@ function TaskForm({ initialValues, task, onClose }) {
   const [destination, setDestination] = useState(null);
   const isFinished = destination !== null;
   const isDeletedElsewhere = !task && !isFinished;
+  const isTaskOpen = task?.done === false;
   const form = useForm({ initialValues, schema: taskFormSchema, onSubmit: saveTask });
   const changes = getTaskChanges(initialValues, form.values);
   const hasChanges = Object.keys(changes).length > 0;
@@ -64,6 +66,12 @@ function TaskForm({ initialValues, task, onClose }) {
     setDestination('focus');
   }
 
+  async function saveAndComplete() {
+    if (!(await form.submitForm())) return;
+    completeTask(task.id);
+    setDestination('back');
+  }
+
   function confirmDeletion() {
     setIsConfirmingDeletion(false);
     setDestination('back');
@@ -85,7 +93,7 @@ function TaskForm({ initialValues, task, onClose }) {
   const isBusy = form.isSubmitting || isFinished;
   const footer = (
     <View style={styles.buttons}>
-      {task && !task.done && (
+      {isTaskOpen && (
         <Button label="Focus" variant="soft" icon="play" disabled={isBusy} onPress={saveAndFocus} />
       )}
       <Button
@@ -107,7 +115,17 @@ function TaskForm({ initialValues, task, onClose }) {
           style={styles.banner}
         />
       )}
-      <TaskTextCard form={form} />
+      <TaskTextCard form={form}>
+        {isTaskOpen && (
+          <TextButton
+            label="Mark done"
+            icon="check"
+            disabled={isBusy}
+            onPress={saveAndComplete}
+            style={styles.completeButton}
+          />
+        )}
+      </TaskTextCard>
       <DueDateField form={form} />
       <TaskOptionsCard form={form} />
       <StepsField form={form} />
@@ -133,7 +151,7 @@ export function TaskEditScreen({ navigation, route }) {
   if (initialValues)
     return <TaskForm initialValues={initialValues} task={task} onClose={navigation.goBack} />;
   return (
-    <Screen header={<ScreenHeader {...HEADER_PROPS} onBack={navigation.goBack} />}>
+    <Screen isScrollable header={<ScreenHeader {...HEADER_PROPS} onBack={navigation.goBack} />}>
       <EmptyState
         illustration="sleeping"
         title="This task was deleted"
@@ -146,5 +164,6 @@ export function TaskEditScreen({ navigation, route }) {
 const styles = StyleSheet.create({
   buttons: { flexDirection: 'row', gap: SPACING.md },
   saveButton: { flex: 1 },
+  completeButton: { alignSelf: 'flex-start', marginBottom: -SPACING.sm },
   banner: { marginBottom: SPACING.md },
 });

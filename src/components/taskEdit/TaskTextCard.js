@@ -4,7 +4,8 @@ import { FieldError } from '../../ui/FieldError';
 import { TextInput } from '../../ui/TextInput';
 import { SPACING } from '../../ui/theme';
 
-export function TaskTextCard({ form: { values, errors, setFieldValue } }) {
+/** `children` appear below the notes. */
+export function TaskTextCard({ form: { values, errors, setFieldValue }, children }) {
   return (
     <Card style={styles.card}>
       <TextInput
@@ -31,6 +32,7 @@ export function TaskTextCard({ form: { values, errors, setFieldValue } }) {
         textAlignVertical="top"
       />
       <FieldError message={errors.notes} />
+      {children}
     </Card>
   );
 }

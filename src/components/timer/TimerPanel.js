@@ -9,6 +9,7 @@ import { Card } from '../../ui/Card';
 import { Icon } from '../../ui/Icon';
 import { TextButton } from '../../ui/TextButton';
 import { createThemedStyles, RADIUS, SPACING } from '../../ui/theme';
+import { MAX_CHROME_FONT_SCALE } from '../../ui/typography';
 import { KeepScreenAwake } from './KeepScreenAwake';
 import { MemberTimer } from './MemberTimer';
 import { TimerCaption } from './TimerCaption';
@@ -68,6 +69,7 @@ export const TimerPanel = memo(function TimerPanel({ matchId }) {
               isCompact
               isIconFilled
               variant="heroSecondary"
+              maxFontScale={MAX_CHROME_FONT_SCALE}
               style={styles.fill}
               {...action}
             />

@@ -1,3 +1,4 @@
+import { useRef } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useTransferActions } from '../../hooks/useTransfer';
@@ -14,6 +15,7 @@ const INPUT_WINDOW_FRACTION = 0.15;
 
 export function PasteLinesSheet({ text, onChangeText, onPreview, onClose }) {
   const { previewPastedLines } = useTransferActions();
+  const inputRef = useRef(null);
   const height = useWindowDimensions().height * INPUT_WINDOW_FRACTION;
   const { isBusy, error, runAction } = useAsyncAction(async () =>
     onPreview(await previewPastedLines(text)),
@@ -23,10 +25,11 @@ export function PasteLinesSheet({ text, onChangeText, onPreview, onClose }) {
     <Sheet
       title="Paste lines"
       subtitle="Indent for a step, use # to name a list."
+      initialFocusRef={inputRef}
       onClose={onClose}
     >
       <TextField
-        autoFocus
+        ref={inputRef}
         multiline
         label="One task per line"
         placeholder={EXAMPLE_TEXT}

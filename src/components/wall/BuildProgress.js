@@ -57,7 +57,7 @@ export function BuildProgress({ build }) {
         </View>
         <ProgressBar progress={revealedTiles.length / tileCount} />
       </View>
-      <MeasuredView style={[styles.stage, { minHeight: getMinGridHeight(build) }]}>
+      <MeasuredView style={[styles.posterArea, { minHeight: getMinGridHeight(build) }]}>
         {(size) => (
           <TileGrid
             build={build}
@@ -84,7 +84,7 @@ const styles = StyleSheet.create({
   header: { gap: SPACING.sm },
   titleLine: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
   title: { flex: 1 },
-  stage: { flexGrow: 1 },
+  posterArea: { flexGrow: 1 },
   // The hints share one height, so that the tiles do not move between taps.
   footer: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center' },
 });

@@ -19,8 +19,8 @@ const SHAKE_OFFSETS = [-5, 5, -3, 0];
 const SHAKE_STEP_TIMING = { duration: 60 };
 
 /**
- * Covers one part of the poster. In the first half of a flip the grey face turns edge-on. In the
- * second, two masks retract from the centre, which looks like the image turning to the front.
+ * Covers one part of the poster. In the first half of a flip the gray face turns edge-on. In the
+ * second, two masks retract from the center, which looks like the image turning to the front.
  * `onPlace(tileIndex)` returns false to refuse the tile, which then shakes.
  */
 export function BuildTile({

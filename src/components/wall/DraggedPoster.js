@@ -5,7 +5,7 @@ import { FramedPoster } from './FramedPoster';
 const LIFTED_SCALE = 1.14;
 const LIFTED_ANGLE_DEG = 7;
 
-/** The copy of a poster that follows the finger. `drag` comes from usePosterDrag. */
+/** The copy of a poster that follows the pointer. `drag` comes from usePosterDrag. */
 export function DraggedPoster({ posterId, size: { width, height }, drag }) {
   const { pointer, restPoint, liftProgress } = drag;
   const dragStyle = useAnimatedStyle(() => {

@@ -1,6 +1,6 @@
 import { getTotalCost } from '@focus-buddy-do/functions/domain/wall';
 import { useEffect } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Animated, {
   Easing,
   interpolate,
@@ -9,6 +9,7 @@ import Animated, {
   withDelay,
   withTiming,
 } from 'react-native-reanimated';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useIsOffline } from '../../hooks/useSync';
 import { Confetti } from '../../ui/artwork/Confetti';
 import { PictureFrame } from '../../ui/artwork/PictureFrame';
@@ -68,14 +69,12 @@ function FramingAnimation({ posterId, width }) {
 export function FinishedBuild({ build, onHang }) {
   const isOffline = useIsOffline();
   const headline = `You built ${build.title}`;
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(headline);
-  }, [headline]);
+  useAnnouncement(headline);
 
   return (
     <>
       <OfflineStrip />
-      <MeasuredView style={styles.stage}>
+      <MeasuredView style={styles.posterArea}>
         {(size) => (
           <FramingAnimation
             posterId={build.posterId}
@@ -97,6 +96,11 @@ export function FinishedBuild({ build, onHang }) {
 }
 
 const styles = StyleSheet.create({
-  stage: { flexGrow: 1, minHeight: 140, marginHorizontal: SPACING.xxl, marginVertical: SPACING.xs },
+  posterArea: {
+    flexGrow: 1,
+    minHeight: 140,
+    marginHorizontal: SPACING.xxl,
+    marginVertical: SPACING.xs,
+  },
   frame: { position: 'absolute' },
 });

@@ -1,11 +1,11 @@
 import { canExchangeBuild } from '@focus-buddy-do/functions/domain/wall';
 import { useNavigation } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useBuilds, useMarketItems } from '../../hooks/useWall';
 import { Banner } from '../../ui/Banner';
+import { useIsLargeText } from '../../ui/breakpoints';
 import { SPACING } from '../../ui/theme';
-import { MAX_CHROME_FONT_SCALE } from '../../ui/typography';
 import { OfflineStrip } from '../sync/OfflineStrip';
 import { PosterCard } from './PosterCard';
 import { WallEmptyState } from './WallEmptyState';
@@ -33,7 +33,7 @@ function ActiveBuildBanner({ onOpenBuild }) {
 export function MarketSection({ onOpenSection }) {
   const navigation = useNavigation();
   const items = useMarketItems();
-  const columnCount = useWindowDimensions().fontScale > MAX_CHROME_FONT_SCALE ? 1 : 2;
+  const columnCount = useIsLargeText() ? 1 : 2;
   const openBuild = () => onOpenSection('build');
 
   return (

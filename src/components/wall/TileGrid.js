@@ -8,7 +8,7 @@ import { PosterImage } from './PosterImage';
 /** The tiles are covers over a single image, so the poster is decoded once for any grid size. */
 export function TileGrid({ build, maxWidth, revealedTiles, ...tileProps }) {
   const { cols, rows } = build;
-  // Fractional sizes would let the image show between neighbouring covers.
+  // Fractional sizes would let the image show between adjacent covers.
   const width = Math.floor(maxWidth / cols);
   const height = Math.floor(maxWidth / POSTER_ASPECT_RATIO / rows);
   return (

@@ -12,8 +12,8 @@ const LIFT_TIMING = { duration: 160 };
  */
 export function usePosterDrag({ slotBuilds, slotRects, trayTop, onDrop }) {
   const [draggedBuildId, setDraggedBuildId] = useState(null);
-  // The build under the finger, read on the UI thread to ignore a second finger's gesture.
-  const heldBuildId = useSharedValue(null);
+  // The build of the active gesture, read on the UI thread to ignore a second pointer.
+  const activeBuildId = useSharedValue(null);
   const pointer = useSharedValue({ x: 0, y: 0 });
   const restPoint = useSharedValue({ x: 0, y: 0 });
   const liftProgress = useSharedValue(0);
@@ -21,45 +21,45 @@ export function usePosterDrag({ slotBuilds, slotRects, trayTop, onDrop }) {
 
   const endDrag = useCallback(() => {
     'worklet';
-    heldBuildId.set(null);
+    activeBuildId.set(null);
     hoveredSlotIndex.set(-1);
     liftProgress.set(
       withTiming(0, LIFT_TIMING, (isFinished) => {
         if (isFinished) scheduleOnRN(setDraggedBuildId, null);
       }),
     );
-  }, [heldBuildId, hoveredSlotIndex, liftProgress]);
+  }, [activeBuildId, hoveredSlotIndex, liftProgress]);
 
-  // A reverted request or another device can move the held poster, whose gesture then never ends.
+  // A reverted request or another device can move the dragged poster, whose gesture then never ends.
   const layoutKey = slotBuilds.map((build) => build?.id).join();
   useEffect(() => {
-    if (heldBuildId.get() !== null) scheduleOnUI(endDrag);
-  }, [layoutKey, heldBuildId, endDrag]);
+    if (activeBuildId.get() !== null) scheduleOnUI(endDrag);
+  }, [layoutKey, activeBuildId, endDrag]);
 
   /** `getSourceRect` is a worklet that returns the bounds of the view that has the gesture. */
   function createDragGesture(buildId, getSourceRect) {
     function trackPointer({ x, y }) {
       'worklet';
-      if (heldBuildId.get() !== buildId) return;
+      if (activeBuildId.get() !== buildId) return;
       const sourceRect = getSourceRect();
       const point = { x: sourceRect.x + x, y: sourceRect.y + y };
       pointer.set(point);
       hoveredSlotIndex.set(findSlotIndexAt(slotRects, point));
     }
 
-    function liftPoster(event) {
+    function startDrag(event) {
       'worklet';
-      if (heldBuildId.get() !== null) return;
-      heldBuildId.set(buildId);
+      if (activeBuildId.get() !== null) return;
+      activeBuildId.set(buildId);
       trackPointer(event);
       restPoint.set(getRectCenter(getSourceRect()));
       liftProgress.set(withTiming(1, LIFT_TIMING));
       scheduleOnRN(setDraggedBuildId, buildId);
     }
 
-    function releasePoster(event, isCompleted) {
+    function dropPoster(event, isCompleted) {
       'worklet';
-      if (heldBuildId.get() !== buildId) return;
+      if (activeBuildId.get() !== buildId) return;
       if (isCompleted) {
         trackPointer(event);
         const slotIndex = hoveredSlotIndex.get();
@@ -71,11 +71,7 @@ export function usePosterDrag({ slotBuilds, slotRects, trayTop, onDrop }) {
       endDrag();
     }
 
-    return Gesture.Pan()
-      .maxPointers(1)
-      .onStart(liftPoster)
-      .onUpdate(trackPointer)
-      .onEnd(releasePoster);
+    return Gesture.Pan().maxPointers(1).onStart(startDrag).onUpdate(trackPointer).onEnd(dropPoster);
   }
 
   return { draggedBuildId, pointer, restPoint, liftProgress, hoveredSlotIndex, createDragGesture };

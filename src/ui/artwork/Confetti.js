@@ -36,7 +36,7 @@ function ConfettiPiece({ piece, width, height, progress }) {
 }
 
 /**
- * Bursts from the centre of a centring parent to both sides of a box of `width` by `height`, as
+ * Bursts from the center of a centering parent to both sides of a box of `width` by `height`, as
  * the shared value `progress` goes from 0 to 1.
  */
 export function Confetti(props) {

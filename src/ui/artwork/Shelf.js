@@ -8,7 +8,7 @@ const LEAF_ANGLES = [-50, -25, 0, 25, 50];
 const LEAF_COLORS = ['#3E8560', '#5FA66B'];
 const COMPACT_SCALE = 0.62;
 
-/** Returns the height that content centred above the shelf must leave free. */
+/** Returns the height that content centered above the shelf must leave free. */
 export function getShelfClearance(isCompact) {
   return isCompact ? 14 : 76;
 }

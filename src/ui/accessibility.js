@@ -1,0 +1,14 @@
+import { useEffect } from 'react';
+import { AccessibilityInfo, Platform } from 'react-native';
+
+/** iOS has no trait for `tab` or `tablist`. VoiceOver reads the children of a `tabbar` as tabs. */
+export const TAB_LIST_PROPS =
+  Platform.OS === 'ios' ? { accessibilityRole: 'tabbar' } : { role: 'tablist' };
+
+/** Returns the props of a view that displays `message`. iOS ignores them, so it is announced there. */
+export function useAlertProps(message) {
+  useEffect(() => {
+    if (message && Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(message);
+  }, [message]);
+  return { role: 'alert', 'aria-live': 'polite' };
+}
