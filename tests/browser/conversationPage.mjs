@@ -1,6 +1,6 @@
 import { getButton, openTab, signIn } from './appPage.mjs';
 
-export const getMessageList = (page) => page.getByRole('list', { name: 'Messages' });
+const getMessageList = (page) => page.getByRole('list', { name: 'Messages' });
 export const getMessage = (page, text) => getMessageList(page).getByText(text, { exact: true });
 export const getComposer = (page) => page.getByRole('textbox', { name: /^Message / });
 

@@ -25,3 +25,8 @@ globalThis.setTimeout = function startTrackedTimeout(...parameters) {
   return timeouts.at(-1);
 };
 afterAll(() => timeouts.forEach((timeout) => clearTimeout(timeout)));
+
+// React's development build reads the clock and captures a stack for every element. The preset's
+// clock is a mock that records each call, and Jest's stack limit is 100 frames.
+performance.now = () => Date.now();
+Error.stackTraceLimit = 10;
