@@ -34,7 +34,7 @@ export const TASK_DEFAULTS = {
   revision: 0,
 };
 
-export const stepTitleSchema = createTextSchema({
+const stepTitleSchema = createTextSchema({
   label: 'A step',
   minLength: 1,
   maxLength: MAX_TITLE_LENGTH,
@@ -52,12 +52,16 @@ const MAX_STEP_CHANGE_COUNT = 2 * MAX_STEP_COUNT;
 // Building a schema costs more than validating with one, and most edits have no steps.
 const absentStepChangesSchema = object().default(undefined);
 
+// Step ids become object keys. The Firebase SDK calls `hasOwnProperty` on each object of a response,
+// so that key on a shared task would make the partner's applyMutations responses undecodable.
+function isStepId(key) {
+  return documentIdSchema.isValidSync(key) && !(key in Object.prototype);
+}
+
 /** Maps a step id to its changed fields, or to null to remove the step. */
 const stepChangesSchema = lazy((stepChanges) => {
   if (!stepChanges) return absentStepChangesSchema;
-  const stepIds = Object.keys(stepChanges)
-    .slice(0, MAX_STEP_CHANGE_COUNT)
-    .filter((stepId) => documentIdSchema.isValidSync(stepId));
+  const stepIds = Object.keys(stepChanges).slice(0, MAX_STEP_CHANGE_COUNT).filter(isStepId);
   return object(Object.fromEntries(stepIds.map((stepId) => [stepId, stepChangeSchema])))
     .noUnknown(`must have at most ${MAX_STEP_CHANGE_COUNT} keys, each a valid step id`)
     .default(undefined);
@@ -98,7 +102,7 @@ export const newTaskSchema = createObjectSchema({
 });
 
 /** A change without a title to a step that no longer exists is dropped: the removal wins. */
-export function mergeSteps(steps, stepChanges) {
+function mergeSteps(steps, stepChanges) {
   const mergedSteps = { ...steps };
   for (const [stepId, change] of Object.entries(stepChanges)) {
     if (change === null) {

@@ -2,7 +2,6 @@ import {
   applyTaskChanges,
   createTaskDocument,
   listSteps,
-  mergeSteps,
   newTaskSchema,
   taskChangesSchema,
 } from './tasks.js';
@@ -44,6 +43,10 @@ describe('taskChangesSchema', () => {
     ['an unknown repeat rule', { repeatRule: 'hourly' }],
     ['steps as an array', { steps: [{ title: 'Outline' }] }],
     ['an invalid step id', { steps: { 'a.b': { title: 'Outline' } } }],
+    [
+      'a step id that shadows an Object method',
+      { steps: { hasOwnProperty: { title: 'Outline' } } },
+    ],
     ['an unknown step field', { steps: { first: { rewarded: true } } }],
     ['41 step changes', { steps: Object.fromEntries(stepRemovals) }],
   ])('rejects %s', (_, fields) => {
@@ -100,21 +103,25 @@ describe('applyTaskChanges', () => {
 describe('steps', () => {
   const steps = { first: { title: 'Outline', done: false, sortIndex: 3 } };
 
+  function changeSteps(stepChanges) {
+    return changeTask(createTask({ steps }), { steps: stepChanges }).steps;
+  }
+
   it('keep the fields that a change omits', () => {
-    expect(mergeSteps(steps, { first: { done: true } })).toEqual({
+    expect(changeSteps({ first: { done: true } })).toEqual({
       first: { title: 'Outline', done: true, sortIndex: 3 },
     });
   });
 
   it('are removed by null', () => {
-    expect(mergeSteps(steps, { first: null })).toEqual({});
+    expect(changeSteps({ first: null })).toEqual({});
   });
 
   it('are not created without a title', () => {
-    expect(mergeSteps({}, { first: { done: true } })).toEqual({});
+    expect(Object.keys(changeSteps({ second: { done: true } }))).toEqual(['first']);
   });
 
-  it('are listed by sortIndex, then by id', () => {
+  it('are listed by sortIndex with id as the tiebreaker', () => {
     const unorderedSteps = { c: { sortIndex: 1 }, b: { sortIndex: 1 }, d: { sortIndex: 0 } };
 
     expect(listSteps(unorderedSteps).map(({ id }) => id)).toEqual(['d', 'b', 'c']);
