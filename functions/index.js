@@ -19,7 +19,7 @@ import { assignWallSlot as handleAssignWallSlot } from './handlers/wall/assignWa
 import { clearWallSlot as handleClearWallSlot } from './handlers/wall/clearWallSlot.js';
 import { placeTile as handlePlaceTile } from './handlers/wall/placeTile.js';
 import { startBuild as handleStartBuild } from './handlers/wall/startBuild.js';
-import { defineCallable, getServerContext } from './runtime.js';
+import { defineCallable, getServerContext, INSTANCE_MEMORY } from './runtime.js';
 
 export const createProfile = defineCallable(handleCreateProfile);
 export const applyMutations = defineCallable(handleApplyMutations);
@@ -43,6 +43,6 @@ export const deleteAccount = defineCallable(handleDeleteAccount);
 
 // The timeout is shorter than the interval, so two runs never overlap.
 export const runMaintenance = onSchedule(
-  { schedule: 'every 15 minutes', timeoutSeconds: 540 },
+  { schedule: 'every 15 minutes', timeoutSeconds: 540, memory: INSTANCE_MEMORY },
   () => handleRunMaintenance(getServerContext()),
 );

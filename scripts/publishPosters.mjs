@@ -3,7 +3,7 @@
 import { fileURLToPath } from 'node:url';
 import { parseArgs } from 'node:util';
 import { initializeApp } from 'firebase-admin/app';
-import { getFirestore } from 'firebase-admin/firestore';
+import { getServerContext } from '../functions/runtime.js';
 import { loadCatalogue } from './posterCatalogue/loadCatalogue.mjs';
 import { publishCatalogue } from './posterCatalogue/publishCatalogue.mjs';
 
@@ -23,9 +23,9 @@ async function runCommand({ project, check, directory }) {
   }
   if (!project) throw new Error(USAGE);
 
-  const db = getFirestore(initializeApp({ projectId: project }));
+  initializeApp({ projectId: project });
   const { writtenIds, unchangedIds, retiredIds } = await publishCatalogue(
-    { db, clock: { now: Date.now } },
+    getServerContext(),
     directory,
   );
   return `${project}: ${writtenIds.length} written, ${unchangedIds.length} unchanged, ${retiredIds.length} retired`;

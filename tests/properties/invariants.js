@@ -1,6 +1,6 @@
 // Each function takes the trace of one history and throws if its invariant does not hold.
 import { deriveCopyId, deriveNextOccurrenceId } from '@focus-buddy-do/functions/domain/ids';
-import { omitServerFields } from '../../functions/handlers/mutations/results';
+import { omitServerFields } from '../../functions/handlers/support/omitServerFields';
 import { SYNCED_COLLECTIONS } from './simulatedDevice';
 import { classifyCalls, listResults, listStates } from './traces';
 

@@ -118,9 +118,9 @@ describe('the googleSub query', () => {
   const queryUsers = (db) => db.collection('users').where('googleSub', '==', 'subject');
 
   it("is allowed with a filter on the caller's id", async () => {
-    const operation = (db) => queryUsers(db).where('id', '==', 'owner').get();
+    const runOperation = (db) => queryUsers(db).where('id', '==', 'owner').get();
 
-    expect(await listAllowedRoles(operation)).toEqual(['owner']);
+    expect(await listAllowedRoles(runOperation)).toEqual(['owner']);
   });
 
   it('is denied without that filter', async () => {
@@ -130,16 +130,16 @@ describe('the googleSub query', () => {
 
 describe('a block', () => {
   it('cannot be listed by the blocked user', async () => {
-    const operation = (db) =>
+    const runOperation = (db) =>
       db.collection('blocks').where('blockedId', '==', 'formerPartner').get();
 
-    expect(await listAllowedRoles(operation)).toEqual([]);
+    expect(await listAllowedRoles(runOperation)).toEqual([]);
   });
 
   it('that does not exist can be deleted only by the blocker', async () => {
-    const operation = (db) => db.doc('blocks/owner_stranger').delete();
+    const runOperation = (db) => db.doc('blocks/owner_stranger').delete();
 
-    expect(await listAllowedRoles(operation)).toEqual(['owner']);
+    expect(await listAllowedRoles(runOperation)).toEqual(['owner']);
   });
 });
 

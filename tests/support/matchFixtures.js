@@ -25,6 +25,12 @@ export function startCodingSearch(user) {
   return startSearch(user, { topic: 'coding' });
 }
 
+export async function createSearcher(server) {
+  const user = await server.createUser();
+  await startCodingSearch(user);
+  return user;
+}
+
 export function acceptMatch(user, matchId) {
   return respondToMatch(user, { matchId, accepted: true });
 }

@@ -2,9 +2,9 @@ import { string } from 'yup';
 import { DELETE_CONFIRMATION } from '../../domain/accounts.js';
 import { createUserDocument } from '../../domain/profiles.js';
 import { createObjectSchema } from '../../domain/schemas.js';
-import { createRefusalError } from '../support/errors.js';
 import { parsePayload } from '../support/parsePayload.js';
 import { getRevisionFields } from '../support/revisions.js';
+import { assertActiveUser } from '../support/users.js';
 import { propagateDeletion } from './propagateDeletion.js';
 
 const payloadSchema = createObjectSchema({
@@ -27,7 +27,7 @@ async function markUserDeleted(transaction, { db, clock, userId }) {
   const user = snapshot.data() ?? createUserDocument({ id: userId, createdAt: clock.now() });
   if (user.deletedAt) return;
   // Deleting a disabled Auth user would let the same Google account register again.
-  if (user.disabledAt) throw createRefusalError('accountDisabled', `User ${userId} is disabled`);
+  assertActiveUser(user);
   transaction.set(snapshot.ref, {
     ...user,
     ...CLEARED_PROFILE,

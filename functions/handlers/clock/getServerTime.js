@@ -1,11 +1,13 @@
 import { createObjectSchema } from '../../domain/schemas.js';
 import { parsePayload } from '../support/parsePayload.js';
-import { assertAccountOpen } from '../support/users.js';
+import { assertActiveUser } from '../support/users.js';
+
+const payloadSchema = createObjectSchema();
 
 /** Lets a device that has nothing to write obtain `serverTimeMs`, which every response carries. */
 export async function getServerTime({ db, userId }, payload) {
-  parsePayload(createObjectSchema(), payload);
+  parsePayload(payloadSchema, payload);
   const user = (await db.doc(`users/${userId}`).get()).data();
-  if (user) assertAccountOpen(user);
+  if (user) assertActiveUser(user);
   return {};
 }

@@ -9,19 +9,19 @@ import { createMatchLimitError } from '../matching/searchEligibility.js';
 import { createRefusalError } from '../support/errors.js';
 import { parsePayload } from '../support/parsePayload.js';
 import { consumeRateLimit, readRateLimitUsage } from '../support/rateLimits.js';
-import { readActiveUser } from '../support/users.js';
+import { isActiveUser, readActiveUser } from '../support/users.js';
 
 const MAX_INPUT_LENGTH = 100;
 
 const payloadSchema = createObjectSchema({ inviteCode: string().max(MAX_INPUT_LENGTH).defined() });
 
-/** Returns `{invite, inviter}`, or null for an unknown code, a deleted inviter or a block. */
+/** Returns `{invite, inviter}`, or null for an unknown code, an inactive inviter or a block. */
 async function findInvite(transaction, { db, userId }, inviteCode) {
   if (!isInviteCode(inviteCode)) return null;
   const invite = (await transaction.get(db.doc(`invites/${inviteCode}`))).data();
   if (!invite || (await isPairBlocked(transaction, db, [userId, invite.inviterId]))) return null;
   const inviter = (await transaction.get(db.doc(`users/${invite.inviterId}`))).data();
-  return inviter && !inviter.deletedAt ? { invite, inviter } : null;
+  return isActiveUser(inviter) ? { invite, inviter } : null;
 }
 
 /** Passes only for a repeat of the request that used the invite, while that match is active. */

@@ -1,7 +1,7 @@
 import { millisecondsInDay } from 'date-fns/constants';
 import { propagateDeletion } from '../account/propagateDeletion.js';
 import { purgeAccount } from '../account/purgeAccount.js';
-import { runAllSteps } from '../support/runAllSteps.js';
+import { processQueryResults } from '../support/processQueryResults.js';
 
 // The user document must outlive the user's ID tokens, because callables refuse by `deletedAt`.
 const PURGE_DELAY_MS = millisecondsInDay;
@@ -13,7 +13,7 @@ async function processDeletedAccount(context, user) {
 }
 
 /** Completes interrupted deletions, and purges the accounts whose PURGE_DELAY_MS has passed. */
-export async function processDeletedAccounts(context) {
-  const { docs } = await context.db.collection('users').where('deletedAt', '>', 0).get();
-  await runAllSteps(docs.map((snapshot) => () => processDeletedAccount(context, snapshot.data())));
+export function processDeletedAccounts(context) {
+  const query = context.db.collection('users').where('deletedAt', '>', 0);
+  return processQueryResults(query, (snapshot) => processDeletedAccount(context, snapshot.data()));
 }

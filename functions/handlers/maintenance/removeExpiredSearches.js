@@ -1,23 +1,23 @@
 import { millisecondsInMinute } from 'date-fns/constants';
 import { endPendingMatch } from '../matching/queueEntries.js';
 import { deleteQueryResults } from '../support/deleteQueryResults.js';
+import { processQueryResults } from '../support/processQueryResults.js';
 
 // A device that was briefly suspended can still poll for the outcome of its search.
 const SEARCH_RETENTION_MS = 10 * millisecondsInMinute;
 
-async function endOverdueMatches(context) {
+function endOverdueMatches(context) {
   const { db, clock } = context;
-  const { docs } = await db
+  const query = db
     .collection('matches')
     .where('state', '==', 'pending')
-    .where('respondBy', '<=', clock.now())
-    .get();
-  for (const { ref } of docs) {
-    await db.runTransaction(async (transaction) => {
+    .where('respondBy', '<=', clock.now());
+  return processQueryResults(query, ({ ref }) =>
+    db.runTransaction(async (transaction) => {
       const match = (await transaction.get(ref)).data();
       if (match.state === 'pending') endPendingMatch(transaction, context, match);
-    });
-  }
+    }),
+  );
 }
 
 /** Removes abandoned queue entries and matches that never became active. */

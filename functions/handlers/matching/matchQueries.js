@@ -6,6 +6,10 @@ export function queryMatches(db, userId) {
   return db.collection('matches').where('memberIds', 'array-contains', userId);
 }
 
+export function queryOpenMatches(db, userId) {
+  return queryMatches(db, userId).where('state', 'in', ['pending', 'active']);
+}
+
 /** Reads a match on behalf of the caller, who must be an active user and one of its members. */
 export async function readOwnMatch(transaction, context, matchId) {
   await readActiveUser(transaction, context);

@@ -1,5 +1,6 @@
 import { MATCH_ERROR_CODES, MAX_ACTIVE_MATCH_COUNT } from '../../domain/matches.js';
 import { createRefusalError } from '../support/errors.js';
+import { isActiveUser } from '../support/users.js';
 import { isPairBlocked, readActivePartnerIds } from './matchQueries.js';
 
 export function createMatchLimitError(userId) {
@@ -27,7 +28,7 @@ export async function readMatchableUsers(transaction, db, userIds) {
   const users = userSnapshots.map((snapshot) => snapshot.data());
   const isMatchable =
     !isBlocked &&
-    users.every((user) => user.discoverable) &&
+    users.every((user) => isActiveUser(user) && user.discoverable) &&
     partnerIdLists.every((partnerIds) => partnerIds.length < MAX_ACTIVE_MATCH_COUNT) &&
     !partnerIdLists[0].includes(userIds[1]);
   return isMatchable ? users : null;

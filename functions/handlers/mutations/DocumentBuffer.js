@@ -35,10 +35,11 @@ export class DocumentBuffer {
 
   /** Fetches the uncached documents among `paths` in one request. */
   async preload(paths) {
-    const refs = [...new Set(paths)]
+    const references = [...new Set(paths)]
       .filter((path) => !this.#entriesByPath.has(path))
       .map((path) => this.#db.doc(path));
-    if (refs.length > 0) this.#registerSnapshots(await this.#transaction.getAll(...refs));
+    if (references.length > 0)
+      this.#registerSnapshots(await this.#transaction.getAll(...references));
   }
 
   async read(collection, id) {

@@ -1,14 +1,16 @@
 import { REJECTION_CODES } from '../../domain/mutations.js';
 import { cancelSearch } from '../matching/cancelSearch.js';
 import { updateProfile } from '../profile/updateProfile.js';
+import { omitServerFields } from '../support/omitServerFields.js';
 import { readActiveUser } from '../support/users.js';
 import { startTimeSession } from '../timeSessions/startTimeSession.js';
 import { updateTimeSession } from '../timeSessions/updateTimeSession.js';
 import { throwBatchError } from './batchErrors.js';
+import { deleteListTasks } from './deleteListTasks.js';
 import { DocumentBuffer } from './DocumentBuffer.js';
-import { createList, deleteList, deleteListTasks, updateList } from './listMutations.js';
+import { createList, deleteList, updateList } from './listMutations.js';
+import { MutationRejection } from './MutationRejection.js';
 import { parseMutations } from './parseMutations.js';
-import { MutationRejection, omitServerFields } from './results.js';
 import { findTarget } from './targets.js';
 import { createTask, deleteTask, restoreTask, updateTask } from './taskMutations.js';
 

@@ -1,11 +1,8 @@
 import { createListDocument } from '../../domain/lists.js';
 import { REJECTION_CODES } from '../../domain/mutations.js';
-import { getRevisionFields } from '../support/revisions.js';
 import { resolveFieldConflicts } from './conflicts.js';
-import { MutationRejection } from './results.js';
+import { MutationRejection } from './MutationRejection.js';
 import { isAlreadyCreated, readLiveTarget, readTarget } from './targets.js';
-
-const TASKS_PER_COMMIT = 500;
 
 export async function createList(batch, { targetId, fields, edit }) {
   if (await isAlreadyCreated(batch, 'lists', targetId)) return;
@@ -39,28 +36,4 @@ export async function deleteList(batch, { targetId }) {
       documents.write('tasks', { ...task, deletedAt: nowMs });
     }
   }
-}
-
-/**
- * Tombstones the remaining tasks of the deleted `list`. It is idempotent, and needs no transaction
- * because no mutation changes a task in a deleted list.
- */
-export async function deleteListTasks(db, list) {
-  const { docs: snapshots } = await db
-    .collection('tasks')
-    .where('listId', '==', list.id)
-    .where('deletedAt', '==', null)
-    .select('revision')
-    .get();
-
-  const commits = [];
-  for (let offset = 0; offset < snapshots.length; offset += TASKS_PER_COMMIT) {
-    const writeBatch = db.batch();
-    for (const snapshot of snapshots.slice(offset, offset + TASKS_PER_COMMIT)) {
-      const revisionFields = getRevisionFields(snapshot.data());
-      writeBatch.update(snapshot.ref, { deletedAt: list.deletedAt, ...revisionFields });
-    }
-    commits.push(writeBatch.commit());
-  }
-  await Promise.all(commits);
 }

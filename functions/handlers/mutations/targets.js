@@ -1,6 +1,6 @@
 import { deriveCopyId } from '../../domain/ids.js';
 import { REJECTION_CODES } from '../../domain/mutations.js';
-import { MutationRejection } from './results.js';
+import { MutationRejection } from './MutationRejection.js';
 
 // Mirrors the read conditions of firestore.rules.
 const READER_ID_GETTERS = {

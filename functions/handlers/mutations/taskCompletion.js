@@ -16,7 +16,7 @@ async function addNextOccurrence(batch, task, { list, completionDate }) {
   return nextOccurrence.id;
 }
 
-async function announceCompletion({ documents, userId, nowMs }, task, matchId) {
+async function addCompletionMessage({ documents, userId, nowMs }, task, matchId) {
   // One id per task and member, so that reopening and completing again adds no message.
   const id = `${task.id}_${userId}`;
   await documents.preload([`matches/${matchId}`, `messages/${id}`]);
@@ -54,7 +54,7 @@ export async function completeTask(batch, task, list) {
   await recordStreakDate(batch, doneDate);
   const rewardFields = await creditReward(batch, task, doneDate);
   const nextOccurrenceId = await addNextOccurrence(batch, task, { list, completionDate: doneDate });
-  if (list.isShared) await announceCompletion(batch, task, list.matchId);
+  if (list.isShared) await addCompletionMessage(batch, task, list.matchId);
   return { ...rewardFields, doneDate, nextOccurrenceId };
 }
 

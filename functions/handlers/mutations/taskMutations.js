@@ -1,9 +1,8 @@
-import { deriveCopyId } from '../../domain/ids.js';
 import { REJECTION_CODES } from '../../domain/mutations.js';
 import { applyTaskChanges, createTaskDocument, MAX_STEP_COUNT } from '../../domain/tasks.js';
 import { copyTask } from '../safety/splitSharedList.js';
 import { resolveTaskConflicts } from './conflicts.js';
-import { MutationRejection } from './results.js';
+import { MutationRejection } from './MutationRejection.js';
 import { isAlreadyCreated, readLiveTarget, readTarget } from './targets.js';
 import { completeTask, reopenTask } from './taskCompletion.js';
 import { isListFull } from './taskCounts.js';
@@ -80,16 +79,12 @@ export async function deleteTask(batch, { targetId }) {
   if (!task.deletedAt) batch.documents.write('tasks', { ...task, deletedAt: batch.nowMs });
 }
 
-/** A split copies only live tasks, so a task deleted before it has no private copy yet. */
-function copyTombstone(task, userId) {
-  return { ...copyTask(task, userId), id: deriveCopyId(task.id, userId), memberIds: [userId] };
-}
-
 export async function restoreTask(batch, { targetId }) {
   const task = await readTarget(batch, 'tasks', targetId);
   const list = await readLiveTarget(batch, 'lists', task.listId);
   if (!task.deletedAt) return;
   await assertListCapacity(batch, list);
-  const tombstone = list.id === task.listId ? task : copyTombstone(task, batch.userId);
+  // A split copies only live tasks, so a task deleted before it has no private copy yet.
+  const tombstone = list.id === task.listId ? task : copyTask(task, batch.userId);
   batch.documents.write('tasks', { ...tombstone, deletedAt: null });
 }

@@ -1,6 +1,6 @@
 import { createUserDocument, newProfileSchema } from '../../domain/profiles.js';
-import { omitServerFields } from '../mutations/results.js';
 import { createRefusalError } from '../support/errors.js';
+import { omitServerFields } from '../support/omitServerFields.js';
 import { parsePayload } from '../support/parsePayload.js';
 import { getRevisionFields } from '../support/revisions.js';
 import { readActiveUser } from '../support/users.js';
@@ -15,12 +15,12 @@ export async function createProfile(context, payload) {
   }
 
   const user = await db.runTransaction(async (transaction) => {
-    const userRef = db.doc(`users/${userId}`);
-    if ((await transaction.get(userRef)).exists) return readActiveUser(transaction, context);
+    const userReference = db.doc(`users/${userId}`);
+    if ((await transaction.get(userReference)).exists) return readActiveUser(transaction, context);
 
     const document = createUserDocument({ id: userId, googleSub, fields, createdAt: clock.now() });
     const newUser = { ...document, ...getRevisionFields(document) };
-    transaction.create(userRef, newUser);
+    transaction.create(userReference, newUser);
     return newUser;
   });
   return { user: omitServerFields(user) };

@@ -1,16 +1,12 @@
 import { isDeepStrictEqual } from 'node:util';
 import { REJECTION_CODES } from '../../domain/mutations.js';
 import { getPublicProfile } from '../../domain/profiles.js';
+import { queryOpenMatches } from '../matching/matchQueries.js';
 import { resolveFieldConflicts } from '../mutations/conflicts.js';
-import { MutationRejection } from '../mutations/results.js';
+import { MutationRejection } from '../mutations/MutationRejection.js';
 
 async function copyProfileToMatches({ db, documents, userId }, profile) {
-  const matches = await documents.readQuery(
-    db
-      .collection('matches')
-      .where('memberIds', 'array-contains', userId)
-      .where('state', 'in', ['pending', 'active']),
-  );
+  const matches = await documents.readQuery(queryOpenMatches(db, userId));
   for (const match of matches) {
     documents.write('matches', { ...match, profiles: { ...match.profiles, [userId]: profile } });
   }

@@ -1,7 +1,7 @@
 import { documentIdSchema } from '../../domain/ids.js';
 import { getPartnerId } from '../../domain/matches.js';
 import { createObjectSchema } from '../../domain/schemas.js';
-import { queryMatches, readConversation } from '../matching/matchQueries.js';
+import { queryOpenMatches, readConversation } from '../matching/matchQueries.js';
 import { parsePayload } from '../support/parsePayload.js';
 import { closeMatch } from './closeMatch.js';
 
@@ -34,7 +34,7 @@ export async function blockUser(context, payload) {
     storeBlock(transaction, context, matchId),
   );
   // `matchId` can name an ended conversation of a pair that has since been matched again.
-  const { docs } = await queryMatches(db, userId).where('state', 'in', ['pending', 'active']).get();
+  const { docs } = await queryOpenMatches(db, userId).get();
   for (const snapshot of docs) {
     if (snapshot.get('memberIds').includes(blockedId)) await closeMatch(context, snapshot.id);
   }

@@ -2,7 +2,8 @@ import { deriveCopyId } from '../../domain/ids.js';
 import { getRevisionFields } from '../support/revisions.js';
 
 // A commit is limited to 10 MiB and holds two copies of each task. 500 ordinary tasks take under
-// 1 MB, but 500 with every text field at its limit exceed the commit limit.
+// 1 MB, but 500 with every text field at its limit exceed the commit limit. Index entries count too,
+// so firestore.indexes.json indexes only the task fields that a query filters on.
 const MAX_TASK_BYTES_PER_COMMIT = 2_000_000;
 
 function selectTasksForCommit(tasks) {
@@ -13,13 +14,17 @@ function selectTasksForCommit(tasks) {
   });
 }
 
+function createPrivateCopy(document, userId) {
+  return { ...document, id: deriveCopyId(document.id, userId), memberIds: [userId] };
+}
+
 function copyList(list, userId) {
-  return { ...list, ownerId: userId, isShared: false, matchId: null };
+  return { ...createPrivateCopy(list, userId), ownerId: userId, isShared: false, matchId: null };
 }
 
 export function copyTask(task, userId) {
   return {
-    ...task,
+    ...createPrivateCopy(task, userId),
     listId: deriveCopyId(task.listId, userId),
     nextOccurrenceId: task.nextOccurrenceId && deriveCopyId(task.nextOccurrenceId, userId),
   };
@@ -34,9 +39,8 @@ function splitDocument(transaction, { collection, document, copyDocument, splitA
     ...revisionFields,
   });
   for (const userId of document.memberIds) {
-    const id = deriveCopyId(document.id, userId);
-    const copy = { ...copyDocument(document, userId), id, memberIds: [userId], ...revisionFields };
-    transaction.set(collection.doc(id), copy);
+    const copy = { ...copyDocument(document, userId), ...revisionFields };
+    transaction.set(collection.doc(copy.id), copy);
   }
 }
 

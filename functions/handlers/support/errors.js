@@ -1,5 +1,9 @@
 import { HttpsError } from 'firebase-functions/v2/https';
 
+export function createPayloadError(message) {
+  return new HttpsError('invalid-argument', message, { errorCode: 'invalidPayload' });
+}
+
 /**
  * Returns the error for a well-formed request that a business rule refuses. The app selects its
  * user-facing text by `errorCode`; `message` is for logs and names the parameters and values.

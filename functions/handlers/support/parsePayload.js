@@ -1,5 +1,5 @@
-import { HttpsError } from 'firebase-functions/v2/https';
 import { ValidationError } from 'yup';
+import { createPayloadError } from './errors.js';
 
 // A type error quotes the received value, which can be as large as the payload.
 const MAX_MESSAGE_LENGTH = 300;
@@ -11,9 +11,7 @@ export function parsePayload(schema, payload) {
   } catch (error) {
     if (!ValidationError.isError(error)) throw error;
     const message = `Invalid ${error.path || 'payload'}: ${error.message}`;
-    throw new HttpsError('invalid-argument', message.slice(0, MAX_MESSAGE_LENGTH), {
-      errorCode: 'invalidPayload',
-    });
+    throw createPayloadError(message.slice(0, MAX_MESSAGE_LENGTH));
   }
   return schema.cast(payload);
 }

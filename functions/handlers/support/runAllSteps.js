@@ -1,7 +1,10 @@
-/** Runs each async function of `steps` in order, even after a failure, then throws the failures. */
+/**
+ * Runs each async function of `steps`, an array or async iterable, in order and even after a
+ * failure. Then throws the failures.
+ */
 export async function runAllSteps(steps) {
   const errors = [];
-  for (const runStep of steps) {
+  for await (const runStep of steps) {
     try {
       await runStep();
     } catch (error) {
@@ -10,9 +13,6 @@ export async function runAllSteps(steps) {
   }
   if (errors.length > 0) {
     const details = errors.map((error) => error.message).join('; ');
-    throw new AggregateError(
-      errors,
-      `${errors.length} of ${steps.length} steps failed: ${details}`,
-    );
+    throw new AggregateError(errors, `Failed steps (${errors.length}): ${details}`);
   }
 }

@@ -1,7 +1,12 @@
 import { createRefusalError } from './errors.js';
 
+/** Returns whether `user` is a stored document that is neither deleted nor disabled. */
+export function isActiveUser(user) {
+  return user !== undefined && !user.deletedAt && !user.disabledAt;
+}
+
 /** An ID token outlives its account by up to an hour, so every callable makes this check. */
-export function assertAccountOpen({ id, deletedAt, disabledAt }) {
+export function assertActiveUser({ id, deletedAt, disabledAt }) {
   if (deletedAt) throw createRefusalError('accountDeleted', `User ${id} is deleted`);
   if (disabledAt) throw createRefusalError('accountDisabled', `User ${id} is disabled`);
 }
@@ -10,6 +15,6 @@ export function assertAccountOpen({ id, deletedAt, disabledAt }) {
 export async function readActiveUser(transaction, { db, userId }) {
   const user = (await transaction.get(db.doc(`users/${userId}`))).data();
   if (!user) throw createRefusalError('profileMissing', `User ${userId} has no profile`);
-  assertAccountOpen(user);
+  assertActiveUser(user);
   return user;
 }

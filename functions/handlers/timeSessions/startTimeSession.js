@@ -1,6 +1,6 @@
 import { REJECTION_CODES } from '../../domain/mutations.js';
 import { createTimeSessionDocument } from '../../domain/timeSessions.js';
-import { MutationRejection } from '../mutations/results.js';
+import { MutationRejection } from '../mutations/MutationRejection.js';
 import { isAlreadyCreated, readTarget } from '../mutations/targets.js';
 import {
   autoStopSession,

@@ -1,11 +1,10 @@
-import { HttpsError } from 'firebase-functions/v2/https';
 import { number } from 'yup';
 import { uuidSchema } from '../../domain/ids.js';
 import { createObjectSchema } from '../../domain/schemas.js';
 import { addPlacedTile, getTileCount, WALL_ERROR_CODES } from '../../domain/wall.js';
-import { omitServerFields } from '../mutations/results.js';
-import { createRefusalError } from '../support/errors.js';
+import { createPayloadError, createRefusalError } from '../support/errors.js';
 import { createBalanceChange } from '../support/ledger.js';
+import { omitServerFields } from '../support/omitServerFields.js';
 import { parsePayload } from '../support/parsePayload.js';
 import { getRevisionFields } from '../support/revisions.js';
 import { readActiveUser } from '../support/users.js';
@@ -20,7 +19,7 @@ function assertTileIndex(build, tileIndex) {
   const tileCount = getTileCount(build);
   if (tileIndex >= tileCount) {
     const message = `tileIndex must be in [0, ${tileCount}), received ${tileIndex}`;
-    throw new HttpsError('invalid-argument', message, { errorCode: 'invalidPayload' });
+    throw createPayloadError(message);
   }
 }
 

@@ -50,10 +50,13 @@ it('does not pair different topics', async () => {
   expect((await startCodingSearch(user)).status).toBe('searching');
 });
 
-it('does not offer a searcher who is no longer discoverable', async () => {
+it.each([
+  ['no longer discoverable', { discoverable: false }],
+  ['disabled', { disabledAt: 1 }],
+])('does not offer a searcher who is %s', async (_, userFields) => {
   const [user, otherUser] = await createUserPair(server);
   await startCodingSearch(otherUser);
-  await server.db.doc(`users/${otherUser.userId}`).update({ discoverable: false });
+  await server.db.doc(`users/${otherUser.userId}`).update(userFields);
 
   expect((await startCodingSearch(user)).status).toBe('searching');
 });

@@ -107,9 +107,12 @@ describe('accepting', () => {
     expect(await acceptMatch(partner, matchId)).toEqual(REQUEUED_STATE);
   });
 
-  it('does not activate a match with a member who is no longer discoverable', async () => {
+  it.each([
+    ['no longer discoverable', { discoverable: false }],
+    ['disabled', { disabledAt: 1 }],
+  ])('does not activate a match with a member who is %s', async (_, userFields) => {
     await acceptMatch(user, matchId);
-    await server.db.doc(`users/${user.userId}`).update({ discoverable: false });
+    await server.db.doc(`users/${user.userId}`).update(userFields);
 
     expect(await acceptMatch(partner, matchId)).toEqual(REQUEUED_STATE);
   });

@@ -9,9 +9,3 @@ export class MutationRejection extends Error {
     this.errorCode = errorCode;
   }
 }
-
-/** Returns `document` as a callable's response carries it. */
-export function omitServerFields(document) {
-  const { fieldEdits, syncedAt, ...clientFields } = document;
-  return clientFields;
-}
