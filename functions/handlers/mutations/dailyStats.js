@@ -7,9 +7,13 @@ export function getDailyStatsCollection(userId) {
   return `users/${userId}/dailyStats`;
 }
 
-/** Returns the date on which an edit counts for `user`: the sync date if it is over 30 days old. */
+/**
+ * Returns the date on which an edit counts for `user`: the sync date if it is over 30 days old or
+ * older than the account, which could otherwise claim the daily cap of 30 earlier dates.
+ */
 export function getEffectiveDate(user, editedAt, nowMs) {
-  return getLocalDate(nowMs - editedAt > MAX_BACKDATING_MS ? nowMs : editedAt, user.timezone);
+  const minEditedAt = Math.max(nowMs - MAX_BACKDATING_MS, user.createdAt);
+  return getLocalDate(editedAt < minEditedAt ? nowMs : editedAt, user.timezone);
 }
 
 /** Returns the statistics of `user` on `date`, with zero counts if none are stored. */

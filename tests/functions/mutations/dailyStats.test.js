@@ -41,6 +41,14 @@ it.each([
   expect(await device.readStats(expectedDate)).toMatchObject({ doneCount: 1, rewardedCount: 1 });
 });
 
+it('counts a completion dated before the account existed on the sync date', async () => {
+  const mutation = device.createMutation('updateTask', taskId, { done: true });
+
+  await device.sendBatch([{ ...mutation, updatedAt: Date.parse('2027-01-05T12:00:00Z') }]);
+
+  expect(await device.readStats(TODAY)).toMatchObject({ doneCount: 1, rewardedCount: 1 });
+});
+
 it('lowers doneCount of the completion date when the task is reopened later', async () => {
   await device.completeTask(taskId);
   server.clock.setTime('2027-01-14T12:00:00Z');

@@ -6,7 +6,9 @@ const server = setUpTestServer();
 
 /** Completes one task at each of `isoTimes`, syncs them in that order, and returns the user. */
 async function completeTasksAt(isoTimes, userFields) {
-  const { device, listId } = await createTaskOwner(server, { userFields });
+  const { device, listId } = await createTaskOwner(server, {
+    userFields: { createdAt: 0, ...userFields },
+  });
   server.clock.setTime(isoTimes.toSorted().at(-1));
   for (const isoTime of isoTimes) {
     const taskId = await device.createTask(listId);
