@@ -1,7 +1,7 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { startAppInConversation } from '../support/conversationActions';
 import { createTestConversation } from '../support/testConversation.mjs';
-import { pressButton } from '../support/userActions';
+import { enterText, pressButton } from '../support/userActions';
 
 let conversation;
 let device;
@@ -22,4 +22,13 @@ it('returns to the open conversation when its notification is tapped', async () 
   expect(screen.getAllByLabelText('Message Jonas', { includeHiddenElements: true })).toHaveLength(
     1,
   );
+});
+
+it('keeps the add-task draft when the partner unmatches', async () => {
+  await enterText('Add a task', 'Fix the login');
+
+  await conversation.partner.callFunction('endMatch', { matchId: conversation.matchId });
+
+  await waitFor(() => expect(screen.queryByText(/^Shared with Jonas/)).toBeNull());
+  expect(await screen.findByLabelText('Add a task')).toHaveDisplayValue('Fix the login');
 });

@@ -1,5 +1,3 @@
-import { expect } from '@playwright/test';
-
 export const getButton = (page, name) => page.getByRole('button', { name, exact: true });
 export const getTextbox = (page, name) => page.getByRole('textbox', { name, exact: true });
 
@@ -17,7 +15,7 @@ export async function signIn(page, googleAccount) {
   await getButton(page, 'Continue with Google').click();
   await getTextbox(page, 'Other account id').fill(googleAccount.sub);
   await getTextbox(page, 'Other account id').press('Enter');
-  await expect(page.getByRole('heading', { name: 'To-Do' })).toBeVisible();
+  await page.getByRole('heading', { name: 'To-Do' }).waitFor();
 }
 
 export async function addTask(page, text) {

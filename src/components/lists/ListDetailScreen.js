@@ -1,7 +1,9 @@
+import { deriveCopyId } from '@focus-buddy-do/functions/domain/ids';
 import { useMemo, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useListOrCopy } from '../../hooks/useLists';
 import { usePartnerTimerListener } from '../../hooks/usePartnerTimer';
+import { useUserId } from '../../hooks/useSession';
 import { useListTasks } from '../../hooks/useTasks';
 import { Chip } from '../../ui/Chip';
 import { ChipGroup } from '../../ui/ChipGroup';
@@ -23,6 +25,9 @@ function ListContent({ list }) {
   const listTasks = useListTasks(list.id);
   const sections = useMemo(() => filter.getSections(listTasks), [filter, listTasks]);
   usePartnerTimerListener(list.matchId);
+  const userId = useUserId();
+  // A draft follows a shared list to its private copy.
+  const draftKey = list.isShared ? deriveCopyId(list.id, userId) : list.id;
 
   const header = useMemo(
     () => (
@@ -60,7 +65,7 @@ function ListContent({ list }) {
       <TimerBar />
       <AddTaskComposer
         list={list}
-        draftKey={list.id}
+        draftKey={draftKey}
         defaultFields={filter.newTaskFields}
         onAdded={revealTask}
       />
