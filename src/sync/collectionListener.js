@@ -1,5 +1,6 @@
 import { TOMBSTONE_RETENTION_MS } from '@focus-buddy-do/functions/domain/mutations';
 import { millisecondsInDay } from 'date-fns/constants';
+import { subscribeInPages } from './subscribeInPages';
 
 // `syncedAt` is assigned shortly before a commit, so commits can become visible out of order.
 const CURSOR_OVERLAP_MS = 30_000;
@@ -33,6 +34,7 @@ export function startCollectionListener(dependencies, { collection, query, onSna
     const unconfirmedIds = new Set(cachedDocuments.map(({ id }) => id));
     // A server snapshot includes every commit from before the listener was attached.
     let cursor = Math.max(storedCursor, serverClock.getLastReportedTime());
+    let maxCursor = Infinity;
     let confirmedAt = isFullLoad ? Infinity : storedCursor;
     let deliveredCount = 0;
     let checkpointTimeoutId;
@@ -47,7 +49,7 @@ export function startCollectionListener(dependencies, { collection, query, onSna
       confirmedAt = nowMs;
       updateCache(collection, { removedIds: [...unconfirmedIds] });
       unconfirmedIds.clear();
-      cache.setCursor(collection, isIncremental ? cursor : 0);
+      cache.setCursor(collection, isIncremental ? Math.min(cursor, maxCursor) : 0);
       onConnected();
       if (isIncremental && deliveredCount >= CHECKPOINT_DOCUMENT_COUNT) {
         clearTimeout(checkpointTimeoutId);
@@ -55,22 +57,26 @@ export function startCollectionListener(dependencies, { collection, query, onSna
       }
     }
 
-    function handleSnapshot({ changedDocuments, removedIds, isFromCache }) {
+    function handleSnapshot({ changedDocuments, removedIds, isFromCache, pageEndTime }) {
       for (const { id, syncedAt = 0 } of changedDocuments) {
         unconfirmedIds.delete(id);
         cursor = Math.max(cursor, syncedAt);
       }
       deliveredCount += changedDocuments.length;
-      updateCache(collection, { changedDocuments, removedIds: isIncremental ? [] : removedIds });
-      if (!isFromCache) confirmSnapshot();
+      // A late commit can still fall before the end of a recent page, so that is read again.
+      if (pageEndTime > serverClock.now() - CURSOR_OVERLAP_MS)
+        maxCursor = Math.min(maxCursor, pageEndTime);
+      updateCache(collection, { changedDocuments, removedIds });
+      if (!isFromCache && pageEndTime === undefined) confirmSnapshot();
       onSnapshot({ isFromCache });
     }
 
-    const detachListener = backend.subscribeToQuery(
-      isFullLoad ? fullQuery : { ...fullQuery, where: [...fullQuery.where, changedSince] },
-      handleSnapshot,
-      onError,
-    );
+    const activeQuery = isFullLoad
+      ? fullQuery
+      : { ...fullQuery, where: [...fullQuery.where, changedSince] };
+    const detachListener = isIncremental
+      ? subscribeInPages(backend, activeQuery, handleSnapshot, onError)
+      : backend.subscribeToQuery(activeQuery, handleSnapshot, onError);
     return () => {
       clearTimeout(checkpointTimeoutId);
       detachListener();
