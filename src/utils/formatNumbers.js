@@ -1,7 +1,10 @@
 import { minutesInHour, secondsInHour, secondsInMinute } from 'date-fns/constants';
 
+// Hermes constructs a new formatter for every toLocaleString call.
+const numberFormatter = new Intl.NumberFormat('en-US');
+
 export function formatNumber(value) {
-  return value.toLocaleString('en-US');
+  return numberFormatter.format(value);
 }
 
 /** formatCount(2, 'task') is "2 tasks". */

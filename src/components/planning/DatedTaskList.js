@@ -8,6 +8,14 @@ import { TaskRow } from '../tasks/TaskRow';
 import { TimerBar } from '../timer/TimerBar';
 import { DefaultListChip } from './DefaultListChip';
 
+// Every section but Overdue names its date in its title.
+function DatedTaskRow({ task }) {
+  const { today } = useCalendar();
+  return <TaskRow showsList task={task} hidesDueDate={task.dueDate >= today} />;
+}
+
+const renderTask = (task) => <DatedTaskRow task={task} />;
+
 /**
  * A TaskList of the tasks of all lists whose due date satisfies `includesDate`, with a composer.
  * Other props go to TaskList.
@@ -20,11 +28,6 @@ export function DatedTaskList({ includesDate, defaultDueDate, placeholder, draft
     if (includesDate(dueDate)) setAddedTaskId(taskId);
     else showToast(`Added for ${formatWeekdayDate(dueDate, calendar)}`);
   }
-
-  // Every section but Overdue names its date in its title.
-  const renderTask = (task) => (
-    <TaskRow showsList task={task} hidesDueDate={task.dueDate >= calendar.today} />
-  );
 
   return (
     <>

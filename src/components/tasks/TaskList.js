@@ -28,9 +28,12 @@ export function TaskList({
 
   const revealTask = useEffectEvent((taskId) => {
     const index = flattenSections(sections).findLastIndex(({ id }) => id === taskId);
-    const { startIndex, endIndex } = listRef.current.computeVisibleIndices();
+    const list = listRef.current;
+    const { startIndex, endIndex } = list.computeVisibleIndices();
     if (index === -1 || (index > startIndex && index < endIndex)) return;
-    listRef.current.scrollToIndex({ index, viewPosition: 0.7 });
+    // scrollToIndex renders five intermediate screens of rows to refine its estimate.
+    const rowTop = list.getFirstItemOffset() + list.getLayout(index).y;
+    list.scrollToOffset({ offset: rowTop - list.getWindowSize().height / 2, animated: false });
   });
   useEffect(() => {
     if (revealedTaskId) revealTask(revealedTaskId);
