@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { useAlertProps } from './accessibility';
-import { useIsLargeText } from './breakpoints';
+import { useIsLargeText, useIsNarrowScreen } from './breakpoints';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { TextButton } from './TextButton';
@@ -17,6 +17,8 @@ export function Banner({ tone = 'neutral', icon, message, detail, actions = [], 
   const { colors } = useTheme();
   const alertProps = useAlertProps(message);
   const isLargeText = useIsLargeText();
+  const isNarrowScreen = useIsNarrowScreen();
+  const detailSeparator = isNarrowScreen || actions.length > 0 ? '\n' : ' · ';
   const { background, content } = TONES[tone];
   return (
     <View
@@ -32,7 +34,7 @@ export function Banner({ tone = 'neutral', icon, message, detail, actions = [], 
         <Text variant="caption" weight="semibold" color={content}>
           {message}
         </Text>
-        {detail && ` · ${detail}`}
+        {detail && `${detailSeparator}${detail}`}
       </Text>
       {actions.length > 0 && (
         <View style={[styles.actions, isLargeText && styles.wrappedActions]}>

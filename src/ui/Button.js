@@ -68,6 +68,7 @@ export function Button({
 
 const styles = StyleSheet.create({
   button: {
+    minWidth: 112,
     minHeight: 52,
     flexDirection: 'row',
     alignItems: 'center',
@@ -78,6 +79,11 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.button,
     borderWidth: 1,
   },
-  compact: { minHeight: MIN_TOUCH_SIZE, paddingHorizontal: SPACING.md, borderRadius: RADIUS.input },
+  compact: {
+    minWidth: MIN_TOUCH_SIZE,
+    minHeight: MIN_TOUCH_SIZE,
+    paddingHorizontal: SPACING.md,
+    borderRadius: RADIUS.input,
+  },
   label: { flexShrink: 1 },
 });

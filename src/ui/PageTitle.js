@@ -2,10 +2,16 @@ import { StyleSheet, View } from 'react-native';
 import { Text } from './Text';
 import { SPACING } from './theme';
 
+const MAX_LARGE_TITLE_LENGTH = 32;
+
 export function PageTitle({ title, subtitle, subtitleLeading }) {
   return (
     <View style={styles.container}>
-      <Text role="heading" variant="title" numberOfLines={3}>
+      <Text
+        role="heading"
+        variant={title.length > MAX_LARGE_TITLE_LENGTH ? 'heading' : 'title'}
+        numberOfLines={3}
+      >
         {title}
       </Text>
       <View style={styles.subtitleLine}>

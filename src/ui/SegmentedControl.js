@@ -51,5 +51,8 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: RADIUS.input - SEGMENT_INSET,
     backgroundColor: colors.surfaceMuted,
   },
-  selectedSegment: { backgroundColor: colors.surface, boxShadow: `0 1px 4px ${colors.shadow}` },
+  selectedSegment: {
+    backgroundColor: colors.surfaceRaised,
+    boxShadow: `0 1px 4px ${colors.shadow}`,
+  },
 }));

@@ -129,6 +129,15 @@ describe('a task added in Today', () => {
     await expectTaskRows(['Dishes, Home']);
   });
 
+  it('goes to a new Inbox when the account has no list', async () => {
+    await startSignedInApp(user);
+    await pressButton('Plan today');
+
+    await addTask('Dishes');
+
+    await expectTaskRows(['Dishes, Inbox']);
+  });
+
   it('goes to a new Inbox when the only list is shared', async () => {
     await matchUsers(user, await createTestUser());
     await openTile('Today, 0 tasks');

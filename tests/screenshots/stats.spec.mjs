@@ -28,6 +28,10 @@ test('stats of a new account', async ({ page }) => {
   await openTab(page, 'Stats');
   await getButton(page, 'Pick a task').waitFor();
   await captureScreen(page, 'stats-empty');
+  await getButton(page, 'Blocks history').click();
+  await page.getByText('No Blocks yet').waitFor();
+  await captureScreen(page, 'stats-history-empty');
+  await getButton(page, 'Back').click();
 
   await writeDocument(`users/${user.userId}`, {
     blocksBalance: 98_765,

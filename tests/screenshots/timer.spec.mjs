@@ -3,7 +3,7 @@ import { getButton, getTextbox, openList, openTab, signIn } from '../browser/app
 import { readDocument } from '../support/adminDatabase.mjs';
 import { createTestUser, matchUsers } from '../support/testUsers.mjs';
 import { startPastSession, writeTimerEvent } from '../support/timerFixtures.mjs';
-import { captureScreen } from './captureScreen.mjs';
+import { captureScreen, saveScreenshot } from './captureScreen.mjs';
 
 const LONG_TITLE =
   'Rewrite the discussion section of the lab report with the second set of results 実験レポート and send it to the tutor';
@@ -15,7 +15,7 @@ async function captureShortWindow(page, name) {
   const viewport = page.viewportSize();
   await page.setViewportSize({ width: 320, height: 480 });
   await page.getByText('Pause', { exact: true }).waitFor({ state: 'detached' });
-  await page.screenshot({ path: `.output/screenshots/${name}.short.light.png` });
+  await saveScreenshot(page, `${name}.short.light`);
   await page.setViewportSize(viewport);
 }
 

@@ -6,10 +6,6 @@ import { createTestUser } from '../support/testUsers.mjs';
 import { captureScreen } from './captureScreen.mjs';
 
 test('first start', async ({ page }) => {
-  page.on(
-    'console',
-    (m) => ['error', 'warning'].includes(m.type()) && console.log(m.text().slice(0, 400)),
-  );
   await page.goto('/');
   await getButton(page, 'Continue with Google').waitFor();
   await captureScreen(page, 'start-sign-in');
@@ -30,18 +26,22 @@ test('first start', async ({ page }) => {
   await getButton(page, 'Save').click();
   await getButton(page, 'New list').waitFor();
   await captureScreen(page, 'todo-index-empty');
+  await getButton(page, 'Plan today').click();
+  await getTextbox(page, 'Add a task for today').fill('Buy oat milk');
+  await captureScreen(page, 'todo-today-without-list');
+  await getButton(page, 'Back').click();
   await getButton(page, 'New list').click();
   await getTextbox(page, 'List name').fill('Home');
   await captureScreen(page, 'todo-new-list');
   await getButton(page, 'Create list').click();
   await captureScreen(page, 'todo-list-empty');
+  await page.getByLabel('Important', { exact: true }).click();
+  await captureScreen(page, 'todo-list-empty-important');
+  await page.getByLabel('Done', { exact: true }).click();
+  await captureScreen(page, 'todo-list-empty-done');
 });
 
 test('lists with history', async ({ page, context }) => {
-  page.on(
-    'console',
-    (m) => ['error', 'warning'].includes(m.type()) && console.log(m.text().slice(0, 400)),
-  );
   await signIn(page, SEEDED_ACCOUNTS.maya);
   await page.getByRole('button', { name: 'Biology exam, 5 open' }).waitFor();
   await captureScreen(page, 'todo-index');

@@ -20,10 +20,10 @@ export function ConversationNotice({ illustration, title, message, children }) {
       contentContainerStyle={styles.content}
     >
       {height >= MIN_HEIGHT_FOR_ILLUSTRATION && <Illustration name={illustration} width={160} />}
-      <Text role="heading" variant="heading" align="center" style={styles.text}>
+      <Text role="heading" variant="heading" align="center" style={styles.title}>
         {title}
       </Text>
-      <Text variant="callout" color="textMuted" align="center" style={styles.text}>
+      <Text variant="callout" color="textMuted" align="center" style={styles.message}>
         {message}
       </Text>
       {children}
@@ -41,5 +41,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.gutter,
     paddingVertical: SPACING.md,
   },
-  text: { maxWidth: '100%' },
+  title: { maxWidth: '100%' },
+  message: { maxWidth: '100%', marginBottom: SPACING.xs },
 });

@@ -24,7 +24,7 @@ export function MessagesPlaceholder() {
         title="Couldn't load messages"
         message="They'll appear as soon as you're connected."
       >
-        <Button isCompact label="Retry" variant="soft" isBusy={isBusy} onPress={runAction} />
+        <Button label="Retry" variant="soft" isBusy={isBusy} onPress={runAction} />
       </ConversationNotice>
     );
   }

@@ -27,12 +27,12 @@ function EnterCodeButton() {
   );
 }
 
-function NoPartnersContent() {
+function NoPartnersContent({ isCompact }) {
   const isLoaded = useIsLoaded('matches');
   if (!isLoaded) return <SkeletonRows style={styles.skeleton} />;
   return (
     <EmptyState
-      isCompact
+      isCompact={isCompact}
       title="Match with a buddy to start"
       message="Chat, share a list and see each other's timers as you work."
     >
@@ -60,7 +60,9 @@ export function ChatIndexScreen() {
           <>
             <SyncBanners />
             <FindPartnerCard />
-            {activeMatches.length === 0 && <NoPartnersContent />}
+            {activeMatches.length === 0 && (
+              <NoPartnersContent isCompact={endedMatches.length > 0} />
+            )}
           </>
         }
       />

@@ -30,5 +30,5 @@ export function CommunityRulesLink({ prefix }) {
 }
 
 const styles = StyleSheet.create({
-  link: { justifyContent: 'center', marginVertical: -SPACING.md },
+  link: { justifyContent: 'center', margin: -SPACING.md },
 });

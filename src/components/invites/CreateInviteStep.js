@@ -32,7 +32,7 @@ export function CreateInviteStep({ onCreated }) {
     <>
       <Button label="Create invite" isBusy={isBusy} disabled={isOffline} onPress={runAction} />
       <Button
-        label="I have a code"
+        label="Enter a code"
         variant="soft"
         onPress={() => navigation.setParams({ inviteCode: '' })}
       />

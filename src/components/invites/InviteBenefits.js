@@ -16,7 +16,7 @@ export function InviteBenefits() {
         <Row
           icon="lock"
           label="Your own lists stay private"
-          description="They see your name, picture and topics."
+          description="They see your name, photo and topics."
         />
       </RowGroup>
     </>

@@ -1,15 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useCalendar } from '../../hooks/useCalendar';
 import { useDailyGoal, useDailyGoalHaptic } from '../../hooks/useDailyGoal';
+import { useIsNarrowScreen } from '../../ui/breakpoints';
 import { Card } from '../../ui/Card';
 import { ProgressRing } from '../../ui/ProgressRing';
 import { Text } from '../../ui/Text';
 import { RADIUS, SPACING } from '../../ui/theme';
 import { formatLongDate } from '../../utils/formatDates';
 import { TimerIconButton } from '../timer/TimerIconButton';
-
-const MIN_REGULAR_WINDOW_WIDTH = 375;
 
 function getGoalText(doneCount, dailyGoal) {
   const remainingCount = dailyGoal - doneCount;
@@ -24,14 +23,14 @@ function getGoalText(doneCount, dailyGoal) {
 export function DailyGoalCard() {
   useDailyGoalHaptic();
   const navigation = useNavigation();
-  const isNarrow = useWindowDimensions().width < MIN_REGULAR_WINDOW_WIDTH;
+  const isNarrow = useIsNarrowScreen();
   const calendar = useCalendar();
   const { doneCount, dailyGoal } = useDailyGoal();
   const { headline, caption } = getGoalText(doneCount, dailyGoal);
   const ringText = `${doneCount}/${dailyGoal}`;
 
   return (
-    <Card variant="hero" style={styles.card}>
+    <Card variant="hero" style={[styles.card, isNarrow && styles.narrowCard]}>
       <View accessible aria-label={`Daily goal: ${doneCount} of ${dailyGoal} done`}>
         <ProgressRing
           progress={doneCount / dailyGoal}
@@ -71,6 +70,7 @@ export function DailyGoalCard() {
 
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  narrowCard: { gap: SPACING.sm, paddingHorizontal: SPACING.md },
   text: { flex: 1, marginLeft: SPACING.xs, marginRight: -SPACING.sm },
   playButton: { borderRadius: RADIUS.pill },
 });

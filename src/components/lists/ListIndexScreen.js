@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useListActions, useLists } from '../../hooks/useLists';
 import { useIsLoaded } from '../../hooks/useSync';
 import { Button } from '../../ui/Button';
@@ -20,7 +20,7 @@ import { ListRow } from './ListRow';
 
 const renderList = (list) => <ListRow list={list} />;
 
-function NoListsContent({ onCreateList, onImport }) {
+function NoListsContent({ onCreateList, onPlanToday, onImport }) {
   return (
     <ScrollView contentContainerStyle={styles.emptyContent}>
       <SyncBanners />
@@ -29,7 +29,10 @@ function NoListsContent({ onCreateList, onImport }) {
         message="Every task you finish earns Blocks for your poster wall."
       >
         <Button label="New list" icon="plus" onPress={onCreateList} />
-        <TextButton label="Import tasks" color="textMuted" onPress={onImport} />
+        <View style={styles.secondaryActions}>
+          <TextButton label="Plan today" icon="sun" color="textMuted" onPress={onPlanToday} />
+          <TextButton label="Import tasks" icon="download" color="textMuted" onPress={onImport} />
+        </View>
       </EmptyState>
     </ScrollView>
   );
@@ -68,6 +71,7 @@ export function ListIndexScreen({ navigation }) {
       {isEmpty ? (
         <NoListsContent
           onCreateList={startCreating}
+          onPlanToday={() => navigation.navigate('Today')}
           onImport={() => navigation.navigate('ImportExport')}
         />
       ) : (
@@ -95,4 +99,10 @@ export function ListIndexScreen({ navigation }) {
 
 const styles = StyleSheet.create({
   emptyContent: { flexGrow: 1, paddingHorizontal: SPACING.gutter },
+  secondaryActions: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'center',
+    columnGap: SPACING.xl,
+  },
 });

@@ -47,7 +47,7 @@ export const ListRow = memo(function ListRow({ list }) {
       <View style={styles.body}>
         <View style={styles.titleLine}>
           <View style={styles.name}>
-            <Text weight="bold" numberOfLines={1} style={styles.shrink}>
+            <Text weight="bold" numberOfLines={partner ? 1 : 2} style={styles.shrink}>
               {list.name}
             </Text>
             {partner && <PartnerBadge partner={partner} />}

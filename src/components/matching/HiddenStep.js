@@ -8,7 +8,7 @@ export function HiddenStep() {
   return (
     <NoticeStep
       title="You're hidden from matching"
-      message="Turn on visibility to search. A buddy sees only your name, picture and topics."
+      message="Turn on visibility to search. Buddies see only your name, photo and topics."
     >
       <Button
         label="Turn on visibility"

@@ -1,6 +1,8 @@
 import { getTopicLabel } from '@focus-buddy-do/functions/domain/matches';
 import { TOPICS } from '@focus-buddy-do/functions/domain/profiles';
 import { View } from 'react-native';
+import { useIsLargeText, useIsShortScreen } from '../../ui/breakpoints';
+import { Icon } from '../../ui/Icon';
 import { IconTile } from '../../ui/IconTile';
 import { Text } from '../../ui/Text';
 import { createThemedStyles, RADIUS, SPACING } from '../../ui/theme';
@@ -9,7 +11,8 @@ import { TOPIC_ICONS } from '../../utils/topics';
 
 const SELECTED_ICON_COLORS = { color: 'onPrimary', background: 'primary' };
 
-function TopicCard({ topic, isOwnTopic, isSelected, onPress }) {
+/** With `isCompact`, the icon is beside the label, so that all topics fit a short window. */
+function TopicCard({ topic, isOwnTopic, isSelected, isCompact, onPress }) {
   const styles = useStyles();
   return (
     <Touchable
@@ -18,10 +21,14 @@ function TopicCard({ topic, isOwnTopic, isSelected, onPress }) {
       accessibilityHint={isOwnTopic ? 'Your topic' : undefined}
       aria-checked={isSelected}
       onPress={onPress}
-      style={[styles.card, isSelected && styles.selectedCard]}
+      style={[styles.card, isSelected && styles.selectedCard, isCompact && styles.compactCard]}
     >
-      <IconTile icon={TOPIC_ICONS[topic]} {...(isSelected && SELECTED_ICON_COLORS)} />
-      <View style={styles.labels}>
+      {isCompact ? (
+        <Icon name={TOPIC_ICONS[topic]} size={20} color="primary" />
+      ) : (
+        <IconTile icon={TOPIC_ICONS[topic]} {...(isSelected && SELECTED_ICON_COLORS)} />
+      )}
+      <View style={!isCompact && styles.labels}>
         <Text weight="bold">{getTopicLabel(topic)}</Text>
         {isOwnTopic && (
           <Text variant="caption" color="textMuted">
@@ -35,6 +42,8 @@ function TopicCard({ topic, isOwnTopic, isSelected, onPress }) {
 
 export function TopicGrid({ ownTopics, selectedTopic, onSelect }) {
   const styles = useStyles();
+  const isShortScreen = useIsShortScreen();
+  const isLargeText = useIsLargeText();
   return (
     <View role="radiogroup" aria-label="Topic" style={styles.grid}>
       {TOPICS.map((topic) => (
@@ -43,6 +52,7 @@ export function TopicGrid({ ownTopics, selectedTopic, onSelect }) {
           topic={topic}
           isOwnTopic={ownTopics.includes(topic)}
           isSelected={topic === selectedTopic}
+          isCompact={isShortScreen && !isLargeText}
           onPress={() => onSelect(topic)}
         />
       ))}
@@ -68,6 +78,13 @@ const useStyles = createThemedStyles((colors) => ({
     borderWidth: 2,
     borderColor: colors.primary,
     backgroundColor: colors.primarySoft,
+  },
+  compactCard: {
+    minHeight: 74,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 10,
+    paddingRight: 0,
   },
   labels: {
     flexDirection: 'row',

@@ -44,7 +44,9 @@ export function ProfileSetupScreen() {
         <Text role="heading" variant="title">
           Set up your profile
         </Text>
-        <Text color="textMuted">Buddies see your name, photo and topics.</Text>
+        <Text variant="callout" color="textMuted">
+          Buddies see your name, photo and topics.
+        </Text>
       </View>
       <ProfileFields form={form} />
       <TextButton

@@ -5,13 +5,13 @@ import { useCalendar } from '../../hooks/useCalendar';
 import { useProfile } from '../../hooks/useProfile';
 import { useIsOffline } from '../../hooks/useSync';
 import { Banner } from '../../ui/Banner';
-import { EmptyState } from '../../ui/EmptyState';
 import { Screen } from '../../ui/Screen';
 import { ScreenHeader } from '../../ui/ScreenHeader';
 import { SectionList } from '../../ui/SectionList';
 import { SkeletonRows } from '../../ui/SkeletonRows';
 import { SPACING } from '../../ui/theme';
 import { formatRelativeDate } from '../../utils/formatDates';
+import { HistoryPlaceholder } from './HistoryPlaceholder';
 import { LedgerRow } from './LedgerRow';
 
 const renderEntry = (entry) => <LedgerRow entry={entry} />;
@@ -31,18 +31,14 @@ function NextPageStatus({ hasFailed, onRetry }) {
   const isOffline = useIsOffline();
   if (isOffline)
     return (
-      <Banner
-        icon="wifiOff"
-        message="You're offline"
-        detail="Your history loads when you reconnect"
-      />
+      <Banner icon="wifiOff" message="You're offline" detail="More loads when you reconnect" />
     );
   if (!hasFailed) return <SkeletonRows />;
   return (
     <Banner
       tone="danger"
       icon="circleAlert"
-      message="Couldn't load your history."
+      message="Couldn't load earlier history."
       actions={[{ label: 'Retry', onPress: onRetry }]}
     />
   );
@@ -55,11 +51,8 @@ export function BlocksHistoryScreen({ navigation }) {
 
   return (
     <Screen header={<ScreenHeader title="Blocks history" onBack={navigation.goBack} />}>
-      {entries.length === 0 && !hasMore ? (
-        <EmptyState
-          title="No Blocks yet"
-          message="Each task you finish earns 1 Block, or 2 if it's important."
-        />
+      {entries.length === 0 ? (
+        <HistoryPlaceholder isLoaded={!hasMore} hasFailed={hasFailed} onRetry={loadNextPage} />
       ) : (
         <SectionList
           sections={groupEntriesByDate(entries, timezone, calendar)}

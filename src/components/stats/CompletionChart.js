@@ -17,11 +17,15 @@ const MIDDLE_AGE_DAYS = 14;
 
 const getY = (rate) => PLOT.bottom - rate * (PLOT.bottom - PLOT.top);
 
+// With a year, adjacent axis labels overlap in a narrow window.
+const formatDateWithoutYear = (date, calendar) =>
+  formatShortDate(date, { ...calendar, today: date });
+
 function Axes({ getX }) {
   const { colors } = useTheme();
   const calendar = useCalendar();
   const formatAge = (ageDays) =>
-    formatShortDate(addCalendarDays(calendar.today, -ageDays), calendar);
+    formatDateWithoutYear(addCalendarDays(calendar.today, -ageDays), calendar);
   const dateLabels = [
     { ageDays: OLDEST_AGE_DAYS, textAnchor: 'start', text: formatAge(OLDEST_AGE_DAYS) },
     { ageDays: MIDDLE_AGE_DAYS, textAnchor: 'middle', text: formatAge(MIDDLE_AGE_DAYS) },

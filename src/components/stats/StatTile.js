@@ -11,7 +11,7 @@ export function StatTile({ label, value, isBlocks }) {
       accessible
       aria-label={`${label}: ${formatNumber(value)}`}
       isPadded={false}
-      style={styles.tile}
+      style={[styles.tile, isBlocks && styles.halfWidthTile]}
     >
       <View style={styles.value}>
         {isBlocks && <BlockIcon />}
@@ -26,5 +26,6 @@ export function StatTile({ label, value, isBlocks }) {
 
 const styles = StyleSheet.create({
   tile: { flexGrow: 1, padding: SPACING.md },
+  halfWidthTile: { minWidth: '48%' },
   value: { flexDirection: 'row', alignItems: 'center', gap: 6 },
 });

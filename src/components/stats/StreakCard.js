@@ -1,12 +1,16 @@
 import { View } from 'react-native';
 import { useCalendar } from '../../hooks/useCalendar';
 import { useCurrentStreak, useProfile } from '../../hooks/useProfile';
+import { useIsNarrowScreen } from '../../ui/breakpoints';
 import { Card } from '../../ui/Card';
 import { Icon } from '../../ui/Icon';
 import { Text } from '../../ui/Text';
 import { createThemedStyles, SPACING } from '../../ui/theme';
 import { formatLongDate, formatWeekdayInitial } from '../../utils/formatDates';
 import { formatCount, formatNumber } from '../../utils/formatNumbers';
+
+// In a narrow window, a longer streak wraps at the title size.
+const MAX_LARGE_TEXT_STREAK = 99;
 
 function StreakDay({ date, countsForStreak }) {
   const styles = useStyles();
@@ -33,6 +37,7 @@ function StreakDay({ date, countsForStreak }) {
 
 export function StreakCard({ days }) {
   const styles = useStyles();
+  const isNarrowScreen = useIsNarrowScreen();
   const currentStreak = useCurrentStreak();
   const { bestStreak } = useProfile();
   const streakText = formatCount(currentStreak, 'day');
@@ -42,7 +47,10 @@ export function StreakCard({ days }) {
       <View style={styles.summary}>
         <Icon name="flame" size={40} color="flame" isFilled={currentStreak > 0} />
         <View accessible aria-label={`Current streak: ${streakText}`} style={styles.currentStreak}>
-          <Text variant="title" color="onHero">
+          <Text
+            variant={isNarrowScreen && currentStreak > MAX_LARGE_TEXT_STREAK ? 'heading' : 'title'}
+            color="onHero"
+          >
             {streakText}
           </Text>
           <Text variant="caption" color="onHeroMuted">

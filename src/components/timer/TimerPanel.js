@@ -29,7 +29,7 @@ function PrivateSessionNote({ partner, onStartShared }) {
   return (
     <View style={[styles.row, styles.note]}>
       <Icon name="eyeOff" size={15} color="onHeroMuted" />
-      <TimerCaption variant="caption" numberOfLines={2} style={styles.fill}>
+      <TimerCaption variant="caption" numberOfLines={3} style={styles.fill}>
         {`${partner.firstName} can't see this timer`}
       </TimerCaption>
       <TextButton label="Start one here" color="onHero" onPress={onStartShared} />

@@ -43,7 +43,7 @@ export function MarketSection({ onOpenSection }) {
         <WallEmptyState
           title="No posters yet"
           message="New posters will appear here. The Blocks you earn until then will keep."
-          action={{ label: 'Go to my tasks', onPress: () => navigation.navigate('Todo') }}
+          action={{ label: 'Go to my lists', onPress: () => navigation.navigate('Todo') }}
         />
       ) : (
         <FlashList

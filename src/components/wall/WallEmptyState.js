@@ -8,7 +8,7 @@ export function WallEmptyState({ illustration = 'poster', title, message, action
   return (
     <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
       <EmptyState illustration={illustration} title={title} message={message}>
-        <Button {...action} style={styles.button} />
+        <Button {...action} />
       </EmptyState>
     </ScrollView>
   );
@@ -16,5 +16,4 @@ export function WallEmptyState({ illustration = 'poster', title, message, action
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1, paddingHorizontal: SPACING.gutter },
-  button: { minWidth: 140 },
 });
