@@ -1,6 +1,9 @@
 const { withGradleProperties } = require('expo/config-plugins');
 const { version } = require('./package.json');
 
+// Both stores require a higher number for each upload.
+const BUILD_NUMBER = 1;
+
 const VARIANTS = {
   development: { name: 'Focus Buddy Do Dev', idSuffix: '.dev', scheme: 'focusbuddydo-dev' },
   preview: { name: 'Focus Buddy Do Preview', idSuffix: '.preview', scheme: 'focusbuddydo-preview' },
@@ -46,9 +49,14 @@ module.exports = function createAppConfig() {
     icon: './assets/icon.png',
     // The first scheme serves invite links. Google redirects to the second after sign-in.
     scheme: [variant.scheme, applicationId],
-    ios: { bundleIdentifier: applicationId, config: { usesNonExemptEncryption: false } },
+    ios: {
+      bundleIdentifier: applicationId,
+      buildNumber: String(BUILD_NUMBER),
+      config: { usesNonExemptEncryption: false },
+    },
     android: {
       package: applicationId,
+      versionCode: BUILD_NUMBER,
       adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: '#0E4F55' },
       // A restored backup would give two phones the same device id and mutation queue.
       allowBackup: false,
