@@ -17,9 +17,7 @@ async function addNextOccurrence(batch, task, { list, completionDate }) {
 }
 
 async function addCompletionMessage({ documents, userId, nowMs }, task, matchId) {
-  // One id per task and member, so that reopening and completing again adds no message.
-  const id = `${task.id}_${userId}`;
-  await documents.preload([`matches/${matchId}`, `messages/${id}`]);
+  const id = getAnnouncementId(task, userId);
   const match = await documents.read('matches', matchId);
   if (match.state !== 'active' || (await documents.read('messages', id))) return;
 
@@ -42,9 +40,14 @@ export async function completeTask(batch, task, list) {
 
   // The same mutation can change `dueDate`, which the count must include.
   documents.write('tasks', task);
+  const announcementPaths = [
+    `matches/${list.matchId}`,
+    `messages/${getAnnouncementId(task, userId)}`,
+  ];
   const [dueCount, { doneCount }] = await Promise.all([
     countDueTasks(batch, doneDate),
     readDailyStats(documents, user, doneDate),
+    list.isShared && documents.preload(announcementPaths),
   ]);
   await updateDailyStats(documents, user, doneDate, () => ({
     doneCount: doneCount + 1,
