@@ -15,7 +15,7 @@ function getContrastRatio(...hexColors) {
 }
 
 const BACKGROUNDS_BY_TEXT_COLOR = {
-  text: ['background', 'surface', 'surfaceMuted', 'primarySoft', 'wall'],
+  text: ['background', 'surface', 'surfaceMuted', 'surfaceRaised', 'primarySoft', 'wall'],
   textMuted: ['background', 'surface', 'surfaceMuted', 'primarySoft', 'wall'],
   primary: ['background', 'surface', 'primarySoft'],
   danger: ['background', 'surface', 'dangerSoft'],

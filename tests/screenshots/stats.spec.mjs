@@ -42,6 +42,8 @@ test('stats of a new account', async ({ page }) => {
     lastStreakDate: new Date().toISOString().slice(0, 10),
     revision: 100,
   });
-  await page.getByText('1,095 days').waitFor();
+  await page
+    .getByText('1,095 days')
+    .evaluate((element) => element.scrollIntoView({ block: 'end' }));
   await captureScreen(page, 'stats-extreme');
 });

@@ -104,3 +104,28 @@ test('lists with extreme content', async ({ page }) => {
   await getButton(page, 'Delete list').click();
   await captureScreen(page, 'todo-list-delete');
 });
+
+test('task actions', async ({ page }) => {
+  const user = await createTestUser();
+  await writeDocument(`users/${user.userId}`, { dailyGoal: 1 });
+  const { id: listId } = await user.createList('Home');
+  await user.createList('Errands');
+  await user.createTask({ listId, title: 'Return the parcel' });
+  await signIn(page, user.googleAccount);
+  await openList(page, 'Home');
+  await page.getByRole('button', { name: 'Edit Return the parcel' }).click();
+  await getButton(page, 'List, Home').click();
+  await captureScreen(page, 'todo-task-move');
+  await page.getByRole('radio', { name: 'Home' }).click();
+  await getTextbox(page, 'Title').fill('');
+  await getButton(page, 'Save').click();
+  await captureScreen(page, 'todo-task-invalid');
+  await getButton(page, 'Close').click();
+  await getButton(page, 'Discard').click();
+  await page.getByRole('checkbox', { name: 'Return the parcel' }).click();
+  await page.getByText('Done · 1').waitFor();
+  await captureScreen(page, 'todo-list-all-done');
+  await getButton(page, 'Back').click();
+  await page.getByText('Goal reached', { exact: true }).waitFor();
+  await captureScreen(page, 'todo-index-goal-reached');
+});

@@ -29,7 +29,7 @@ function PrivateSessionNote({ partner, onStartShared }) {
   return (
     <View style={[styles.row, styles.note]}>
       <Icon name="eyeOff" size={15} color="onHeroMuted" />
-      <TimerCaption variant="caption" numberOfLines={3} style={styles.fill}>
+      <TimerCaption variant="caption" numberOfLines={3} style={styles.noteText}>
         {`${partner.firstName} can't see this timer`}
       </TimerCaption>
       <TextButton label="Start one here" color="onHero" onPress={onStartShared} />
@@ -101,5 +101,6 @@ const useStyles = createThemedStyles((colors) => ({
     marginRight: SPACING.sm,
     backgroundColor: colors.heroRaised,
   },
+  noteText: { flex: 1, marginVertical: SPACING.xs },
   note: { marginTop: -6, marginBottom: -SPACING.md },
 }));
