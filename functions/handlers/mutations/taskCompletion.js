@@ -16,8 +16,13 @@ async function addNextOccurrence(batch, task, { list, completionDate }) {
   return nextOccurrence.id;
 }
 
+// One id per task and member, so that reopening and completing again adds no message.
+function getCompletionMessageId(task, userId) {
+  return `${task.id}_${userId}`;
+}
+
 async function addCompletionMessage({ documents, userId, nowMs }, task, matchId) {
-  const id = getAnnouncementId(task, userId);
+  const id = getCompletionMessageId(task, userId);
   const match = await documents.read('matches', matchId);
   if (match.state !== 'active' || (await documents.read('messages', id))) return;
 
@@ -40,14 +45,14 @@ export async function completeTask(batch, task, list) {
 
   // The same mutation can change `dueDate`, which the count must include.
   documents.write('tasks', task);
-  const announcementPaths = [
+  const messagePaths = [
     `matches/${list.matchId}`,
-    `messages/${getAnnouncementId(task, userId)}`,
+    `messages/${getCompletionMessageId(task, userId)}`,
   ];
   const [dueCount, { doneCount }] = await Promise.all([
     countDueTasks(batch, doneDate),
     readDailyStats(documents, user, doneDate),
-    list.isShared && documents.preload(announcementPaths),
+    list.isShared && documents.preload(messagePaths),
   ]);
   await updateDailyStats(documents, user, doneDate, () => ({
     doneCount: doneCount + 1,

@@ -25,6 +25,8 @@ function ListContent({ list }) {
   const listTasks = useListTasks(list.id);
   const sections = useMemo(() => filter.getSections(listTasks), [filter, listTasks]);
   usePartnerTimerListener(list.matchId);
+  const isAllDone =
+    filter === LIST_FILTERS.all && listTasks.open.length === 0 && listTasks.done.length > 0;
   const userId = useUserId();
   // A draft follows a shared list to its private copy.
   const draftKey = list.isShared ? deriveCopyId(list.id, userId) : list.id;
@@ -44,9 +46,17 @@ function ListContent({ list }) {
           ))}
         </ChipGroup>
         <SyncBanners />
+        {isAllDone && (
+          <EmptyState
+            isCompact
+            illustration="buddies"
+            title="All done"
+            message="Every task on this list is finished."
+          />
+        )}
       </>
     ),
-    [list, filter],
+    [list, filter, isAllDone],
   );
 
   function revealTask(taskId) {
