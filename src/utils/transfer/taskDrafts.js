@@ -8,6 +8,7 @@ import {
   TASK_DEFAULTS,
 } from '@focus-buddy-do/functions/domain/tasks';
 import { truncateText } from '@focus-buddy-do/functions/domain/text';
+import { formatNumber } from '../formatNumbers';
 
 const MAX_QUOTE_LENGTH = 40;
 
@@ -86,7 +87,7 @@ function fitTask(draft) {
   });
   const warnings = problems.map(createTaskWarning);
   if (omittedText) {
-    const problem = `The notes are over ${MAX_NOTES_LENGTH} characters, so the rest doesn't fit.`;
+    const problem = `The notes are over ${formatNumber(MAX_NOTES_LENGTH)} characters, so the rest doesn't fit.`;
     warnings.push({ ...createTaskWarning(problem), omittedText });
   }
   const fields = omitDefaultFields({ title, notes, ...draft.fields });
