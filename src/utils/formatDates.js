@@ -10,8 +10,9 @@ const RELATIVE_DAY_NAMES = { '-1': 'Yesterday', 0: 'Today', 1: 'Tomorrow' };
 /** "15 Jan" or "Jan 15", with the year when it is not the current one. */
 export function formatShortDate(date, { today, isDayBeforeMonth }) {
   const pattern = isDayBeforeMonth ? 'd MMM' : 'MMM d';
+  const patternWithYear = isDayBeforeMonth ? 'd MMM yyyy' : 'MMM d, yyyy';
   const isCurrentYear = date.slice(0, 4) === today.slice(0, 4);
-  return format(parseCalendarDate(date), isCurrentYear ? pattern : `${pattern} yyyy`);
+  return format(parseCalendarDate(date), isCurrentYear ? pattern : patternWithYear);
 }
 
 /** "Fri 15 Jan" */
