@@ -10,7 +10,7 @@ import { createFakeIdToken } from '../../dev/testAccounts.mjs';
 import { createAuthService } from '../../src/services/authService';
 import { createBackend } from '../../src/services/backend';
 import { createMemoryStorage } from './memoryStorage';
-import { setServiceReachable, terminateChannels } from './testNetwork';
+import { releaseListeners, setServiceReachable } from './testNetwork';
 import { pressButton } from './userActions';
 
 // Firestore logs every connection failure, and tests cause them on purpose.
@@ -102,7 +102,7 @@ export function createTestDevice(googleAccount) {
     await Promise.all(networkChanges);
     await deleteApp(firebase.app);
     setServicesReachable(false);
-    await terminateChannels();
+    await releaseListeners();
   }
 
   async function restartApp() {

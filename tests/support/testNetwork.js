@@ -1,10 +1,10 @@
 // Sits between the app's Firebase SDK and the emulators, so that a test can cut a connection.
-import { URL as NodeUrl } from 'node:url';
 import { PORTS } from '../../dev/emulatorSettings';
+import { closeChannels, sendChannelRequest } from './listenChannels';
 
 const nodeFetch = globalThis.fetch;
 const controllersByService = new Map();
-const openChannelUrls = new Set();
+const channelRequests = [];
 let isTokenExpired = false;
 
 // The SDK passes a Request to Firestore's stream and `method` with `signal` or `credentials` to a
@@ -32,20 +32,10 @@ export function expireIdToken() {
   isTokenExpired = true;
 }
 
-function recordChannel(url) {
-  const { origin, pathname, searchParams } = new NodeUrl(url);
-  if (searchParams.has('SID'))
-    openChannelUrls.add(`${origin}${pathname}?VER=8&SID=${searchParams.get('SID')}`);
-}
-
-/** The emulator keeps evaluating the listeners of an aborted channel, which slows every write. */
-export async function terminateChannels() {
-  const urls = [...openChannelUrls];
-  openChannelUrls.clear();
-  const options = { method: 'POST', headers: { Connection: 'close' } };
-  await Promise.all(
-    urls.map(async (url) => (await nodeFetch(`${url}&RID=0&TYPE=terminate`, options)).text()),
-  );
+/** Removes the app's listeners from the emulator. Firestore must already be unreachable. */
+export async function releaseListeners() {
+  await Promise.allSettled(channelRequests.splice(0));
+  await closeChannels();
 }
 
 globalThis.fetch = function fetchThroughTestNetwork(resource, options = {}) {
@@ -53,9 +43,16 @@ globalThis.fetch = function fetchThroughTestNetwork(resource, options = {}) {
   const headers = new Headers(options.headers ?? resource.headers);
   // On a busy machine, an emulator can close an idle connection just as it is reused.
   headers.set('Connection', 'close');
-  if (service === 'firestore') recordChannel(resource.url);
   if (service === 'tokenRefresh') isTokenExpired = false;
   if (service === 'functions' && isTokenExpired) headers.delete('Authorization');
   const { signal } = controllersByService.get(service) ?? options;
+  if (resource.url?.includes('/Listen/channel?')) {
+    // A channel has to stay open until releaseListeners.
+    if (resource.url.includes('TYPE=terminate')) return Promise.resolve(new Response(''));
+    if (resource.method === 'POST' && !signal.aborted) {
+      channelRequests.push(sendChannelRequest(resource, headers));
+      return channelRequests.at(-1);
+    }
+  }
   return nodeFetch(resource, { ...options, headers, signal });
 };
