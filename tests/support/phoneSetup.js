@@ -24,7 +24,11 @@ globalThis.setTimeout = function startTrackedTimeout(...parameters) {
   timeouts.push(startTimeout(...parameters));
   return timeouts.at(-1);
 };
-afterAll(() => timeouts.forEach((timeout) => clearTimeout(timeout)));
+afterAll(() => {
+  timeouts.forEach((timeout) => clearTimeout(timeout));
+  // An aborted request can still schedule a retry after this.
+  globalThis.setTimeout = (...parameters) => startTimeout(...parameters).unref();
+});
 
 // React's development build reads the clock and captures a stack for every element. The preset's
 // clock is a mock that records each call, and Jest's stack limit is 100 frames.
