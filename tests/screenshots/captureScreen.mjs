@@ -1,5 +1,5 @@
 const OUTPUT_DIRECTORY = '.output/screenshots';
-const VIEWPORTS = { small: { width: 320, height: 568 }, regular: { width: 390, height: 844 } };
+const SIZES = (process.env.SCREENSHOT_SIZES ?? '320x568,390x844').split(',');
 
 // Animations are driven by JavaScript, so Playwright cannot detect their end.
 const ANIMATION_SETTLE_MS = 450;
@@ -14,17 +14,26 @@ export function saveScreenshot(page, fileName) {
   });
 }
 
-/** Saves the current screen as `<name>.<regular|small>.<light|dark>.png`. */
+async function resizeViewport(page, viewport) {
+  const { width, height } = page.viewportSize();
+  if (width === viewport.width && height === viewport.height) return;
+  await page.setViewportSize(viewport);
+  await page.waitForTimeout(ANIMATION_SETTLE_MS);
+}
+
+/** Saves the current screen as `<name>.<width>x<height>.<light|dark>.png` for each of SIZES. */
 export async function captureScreen(page, name) {
-  for (const [sizeName, viewport] of Object.entries(VIEWPORTS)) {
-    await page.setViewportSize(viewport);
-    await page.waitForTimeout(ANIMATION_SETTLE_MS);
+  const initialViewport = page.viewportSize();
+  for (const size of SIZES) {
+    const [width, height] = size.split('x').map(Number);
+    await resizeViewport(page, { width, height });
     for (const colorScheme of ['dark', 'light']) {
       await page.emulateMedia({ colorScheme });
       await page.evaluate(
         () => new Promise((resolve) => requestAnimationFrame(() => setTimeout(resolve, 50))),
       );
-      await saveScreenshot(page, `${name}.${sizeName}.${colorScheme}`);
+      await saveScreenshot(page, `${name}.${size}.${colorScheme}`);
     }
   }
+  await resizeViewport(page, initialViewport);
 }
