@@ -1,17 +1,13 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Image } from 'expo-image';
 import { readDocument } from '../support/adminDatabase.mjs';
+import { deferCalls } from '../support/callInterception';
+import { findBalance, findButton, findHeading } from '../support/screenQueries';
 import { startSignedInApp } from '../support/testDevice';
 import { createTestUser } from '../support/testUsers.mjs';
 import { readHungTitles, setBalance, storeBuild } from '../support/testWall.mjs';
 import { pressButton } from '../support/userActions';
-import {
-  deferCalls,
-  findButton,
-  openWallSection,
-  storeTestPosters,
-  TEST_IMAGE_URL,
-} from '../support/wallScreen';
+import { openWallSection, storeTestPosters, TEST_IMAGE_URL } from '../support/wallScreen';
 
 let user;
 
@@ -32,14 +28,14 @@ async function openBuild({ blocksBalance }) {
   await storeBuild(user, 'test-pond', 0);
   const device = await startSignedInApp(user);
   await openWallSection('Build');
-  await screen.findByRole('heading', { name: 'Pond' });
+  await findHeading('Pond');
   return device;
 }
 
 it('leads to the Market when no poster is selected', async () => {
   await startSignedInApp(user);
   await openWallSection('Build');
-  await screen.findByRole('heading', { name: 'No poster selected' });
+  await findHeading('No poster selected');
 
   await pressButton('Browse the Market');
 
@@ -88,7 +84,7 @@ it('sends fast taps one at a time, once for each tile', async () => {
   const inFlightCount = payloads.length;
   releaseCalls();
 
-  expect(await screen.findByLabelText('Balance: 3 Blocks')).toBeOnTheScreen();
+  expect(await findBalance(3)).toBeOnTheScreen();
   expect(inFlightCount).toBe(1);
   expect(payloads.map(({ tileIndex }) => tileIndex)).toEqual([2, 0, 3]);
 });
@@ -108,7 +104,7 @@ it('renders one image for the whole grid', async () => {
   await openBuild({ blocksBalance: 4 });
 
   await pressTiles(1, 2);
-  await screen.findByLabelText('Balance: 0 Blocks');
+  await findBalance(0);
 
   expect(screen.UNSAFE_getAllByType(Image).map(({ props }) => props.source)).toEqual([
     TEST_IMAGE_URL,

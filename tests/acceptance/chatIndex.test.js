@@ -1,29 +1,20 @@
-import { randomUUID } from 'node:crypto';
 import { screen } from '@testing-library/react-native';
-import { startSignedInApp } from '../support/testDevice';
-import { createTestUser, matchUsers } from '../support/testUsers.mjs';
+import { findButton } from '../support/screenQueries';
+import { createTestConversation } from '../support/testConversation.mjs';
+import { startAppOnTab } from '../support/testDevice';
+import { createTestUser } from '../support/testUsers.mjs';
 import { openTab } from '../support/userActions';
 
-async function openChatTab() {
-  const user = await createTestUser();
-  const device = await startSignedInApp(user);
-  await openTab('Chat');
-  return { user, device };
-}
-
 async function openChatTabWithPartner() {
-  const { user, device } = await openChatTab();
-  const partner = await createTestUser({ displayName: 'Jonas Richter' });
-  const matchId = await matchUsers(partner, user);
-  for (const text of ['Morning!', 'Ready?']) {
-    await partner.callFunction('sendMessage', { messageId: randomUUID(), matchId, text });
-  }
-  await screen.findByRole('button', { name: /^Jonas Richter, 2 unread, Ready\?, / });
+  const { user, partner, sendMessage } = await createTestConversation();
+  const device = await startAppOnTab(user, 'Chat');
+  for (const text of ['Morning!', 'Ready?']) await sendMessage(partner, text);
+  await findButton(/^Jonas Richter, 2 unread, Ready\?, /);
   return { partner, device };
 }
 
 it('shows the empty state to a user without matches', async () => {
-  await openChatTab();
+  await startAppOnTab(await createTestUser(), 'Chat');
 
   expect(await screen.findByText('Match with a buddy to start')).toBeOnTheScreen();
 });
@@ -39,15 +30,14 @@ it("lists a deleted partner's conversation as ended", async () => {
 
   await partner.callFunction('deleteAccount', { confirmation: 'DELETE' });
 
-  expect(await screen.findByRole('button', { name: /^Deleted user, ended, / })).toBeOnTheScreen();
+  expect(await findButton(/^Deleted user, ended, /)).toBeOnTheScreen();
 });
 
 it('lists cached conversations after an offline restart', async () => {
   const { device } = await openChatTabWithPartner();
 
-  await device.closeApp();
   device.setOnline(false);
-  device.startApp();
+  await device.restartApp();
   await openTab('Chat');
 
   expect(await screen.findByText("You're offline")).toBeOnTheScreen();

@@ -1,15 +1,11 @@
 import { screen } from '@testing-library/react-native';
 import { getTaskDetails } from '../../src/utils/tasks/taskDetails';
+import { queryDocuments, writeDocument } from '../support/adminDatabase.mjs';
+import { dropNextResponse } from '../support/callInterception';
+import { findBalance, findButton, findTask, waitForTextRemoval } from '../support/screenQueries';
+import { RETRY_MESSAGE, setUpSyncScenario, waitForSync } from '../support/syncScenario';
 import { expireIdToken, setServiceReachable } from '../support/testNetwork';
 import { addTask, openList, pressButton, toggleTask } from '../support/userActions';
-import {
-  findBalance,
-  findTask,
-  RETRY_MESSAGE,
-  setUpSyncScenario,
-  waitForSync,
-  waitForTextRemoval,
-} from './syncScenario';
 
 // Lets a test make a task row throw while rendering.
 jest.mock('../../src/utils/tasks/taskDetails', () => {
@@ -73,6 +69,45 @@ describe('when only Firestore is unreachable', () => {
 
     expect(await findBalance(1)).toBeOnTheScreen();
   });
+});
+
+describe('when the server refuses an added task', () => {
+  // Without a new revision the device ignores the change, and keeps displaying the list.
+  const setListDeletedAt = (deletedAt) => writeDocument(`lists/${scenario.listId}`, { deletedAt });
+
+  beforeEach(async () => {
+    await setListDeletedAt(Date.now());
+    await addTask('Buy index cards');
+    await findButton('Review');
+    await setListDeletedAt(null);
+  });
+
+  it('continues with the rest of the queue', async () => {
+    await toggleTask('Read ch. 3');
+
+    expect(await findBalance(1)).toBeOnTheScreen();
+  });
+
+  it('applies its dependent edits after Retry', async () => {
+    await pressButton('Star Buy index cards');
+    await toggleTask('Buy index cards');
+
+    await pressButton('Retry');
+
+    expect(await findBalance(2)).toBeOnTheScreen();
+  });
+});
+
+it('pays one reward when a lost response makes the device replay a completion', async () => {
+  const callFunction = dropNextResponse(scenario.device);
+
+  await toggleTask('Read ch. 3');
+  await waitForSync();
+
+  expect(callFunction).toHaveBeenCalledTimes(2);
+  expect(await queryDocuments('blockLedger', ['userId', '==', scenario.user.userId])).toMatchObject(
+    [{ delta: 1 }],
+  );
 });
 
 it('refreshes an ID token that the server refuses', async () => {

@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { openURL } from 'expo-linking';
 import { Share } from 'react-native';
 import { queryDocuments, writeDocument } from '../support/adminDatabase.mjs';
+import { findButton, findHeading } from '../support/screenQueries';
 import { createTestDevice, startSignedInApp } from '../support/testDevice';
 import { createTestUser, matchUsers } from '../support/testUsers.mjs';
 import { enterText, openTab, pressButton } from '../support/userActions';
@@ -39,8 +40,6 @@ beforeEach(async () => {
     createTestUser({ displayName: 'Jonas Richter' }),
   ]);
 });
-
-const findHeading = (name) => screen.findByRole('heading', { name });
 
 async function createInviteCode(inviter) {
   return (await inviter.callFunction('createInvite', { topic: 'coding' })).inviteCode;
@@ -148,7 +147,7 @@ describe('opening a link', () => {
 
   it('asks for confirmation after sign-in', async () => {
     createTestDevice(user.googleAccount).startApp();
-    await screen.findByRole('button', { name: 'Continue with Google' });
+    await findButton('Continue with Google');
 
     openURL('focusbuddydo://invite/ABCD2345');
     await pressButton('Continue with Google');

@@ -2,28 +2,10 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import * as taskDetails from '../../src/utils/tasks/taskDetails';
-import { readDocument } from '../support/adminDatabase.mjs';
-import { startSignedInApp } from '../support/testDevice';
-import { createTestUser } from '../support/testUsers.mjs';
+import { startAppInList } from '../support/listScenario';
+import { findBalance, findTask } from '../support/screenQueries';
+import { waitForServerDocument } from '../support/serverQueries';
 import { addTask, enterText, openList, pressButton, toggleTask } from '../support/userActions';
-
-let user;
-let listId;
-
-beforeEach(async () => {
-  user = await createTestUser();
-  listId = (await user.createList('Home')).id;
-});
-
-/** Creates `tasks` in order, opens their list, and resolves to their documents. */
-async function openListWith(...tasks) {
-  const documents = [];
-  for (const fields of tasks) documents.push(await user.createTask({ listId, ...fields }));
-  await startSignedInApp(user);
-  await openList('Home');
-  await waitFor(() => expect(screen.queryAllByRole('checkbox')).toHaveLength(tasks.length));
-  return documents;
-}
 
 const getTitles = () =>
   screen.getAllByRole('checkbox').map(({ props }) => props.accessibilityLabel);
@@ -39,7 +21,7 @@ function swipeLeft(task, distance) {
 }
 
 it('sorts by importance, due date, creation time', async () => {
-  await openListWith(
+  await startAppInList(
     { title: 'Finished', important: true, done: true },
     { title: 'Older' },
     { title: 'Newer' },
@@ -55,7 +37,7 @@ it.each([
   ['Important', ['Starred']],
   ['Done', ['Finished']],
 ])('applies the %s filter', async (filter, expectedTitles) => {
-  await openListWith(
+  await startAppInList(
     { title: 'Plain' },
     { title: 'Starred', important: true },
     { title: 'Finished', done: true },
@@ -67,7 +49,7 @@ it.each([
 });
 
 it('has an empty state for a filter', async () => {
-  await openListWith({ title: 'Plain' });
+  await startAppInList({ title: 'Plain' });
 
   await pressButton('Important');
 
@@ -75,14 +57,14 @@ it('has an empty state for a filter', async () => {
 });
 
 describe('the add-task field', () => {
-  beforeEach(() => openListWith());
+  beforeEach(() => startAppInList());
 
   it('accepts 119 letters followed by an emoji', async () => {
     const title = `${'a'.repeat(119)}📚`;
 
     await addTask(title);
 
-    expect(await screen.findByRole('checkbox', { name: title })).toBeOnTheScreen();
+    expect(await findTask(title)).toBeOnTheScreen();
   });
 
   it('keeps a title that is over the limit', async () => {
@@ -96,7 +78,7 @@ describe('the add-task field', () => {
     await enterText('Add a task', 'Half a thought');
 
     await pressButton('Back');
-    await openList('Home');
+    await openList('Biology');
 
     expect(await screen.findByLabelText('Add a task')).toHaveDisplayValue('Half a thought');
   });
@@ -104,16 +86,16 @@ describe('the add-task field', () => {
 
 describe('deleting a task', () => {
   it('takes one long swipe', async () => {
-    const [task] = await openListWith({ title: 'First' }, { title: 'Second' });
+    const { tasks } = await startAppInList({ title: 'First' }, { title: 'Second' });
 
-    swipeLeft(task, 250);
+    swipeLeft(tasks[0], 250);
 
     await waitFor(() => expect(getTitles()).toEqual(['Second']));
   });
 
   it('leaves no open swipe action on the remaining rows', async () => {
-    const [task] = await openListWith({ title: 'First' }, { title: 'Second' });
-    swipeLeft(task, 90);
+    const { tasks } = await startAppInList({ title: 'First' }, { title: 'Second' });
+    swipeLeft(tasks[0], 90);
 
     await pressButton('Delete');
 
@@ -122,7 +104,7 @@ describe('deleting a task', () => {
   });
 
   it('is an accessibility action', async () => {
-    await openListWith({ title: 'First' }, { title: 'Second' });
+    await startAppInList({ title: 'First' }, { title: 'Second' });
 
     fireEvent(screen.getByRole('button', { name: 'Edit First' }), 'accessibilityAction', {
       nativeEvent: { actionName: 'delete' },
@@ -132,22 +114,18 @@ describe('deleting a task', () => {
   });
 
   it('is undone with the reward intact', async () => {
-    const [task] = await openListWith({ title: 'First', important: true });
+    const { tasks } = await startAppInList({ title: 'First', important: true });
     await toggleTask('First');
     await screen.findByText('Done · 1');
-    swipeLeft(task, 250);
-    await waitFor(async () =>
-      expect((await readDocument(`tasks/${task.id}`)).deletedAt).not.toBeNull(),
-    );
+    swipeLeft(tasks[0], 250);
+    await waitForServerDocument(`tasks/${tasks[0].id}`, { deletedAt: expect.any(Number) });
 
     await pressButton('Undo');
 
-    await waitFor(async () => {
-      expect(await readDocument(`tasks/${task.id}`)).toMatchObject({
-        deletedAt: null,
-        done: true,
-        rewardAmount: 2,
-      });
+    await waitForServerDocument(`tasks/${tasks[0].id}`, {
+      deletedAt: null,
+      done: true,
+      rewardAmount: 2,
     });
   });
 });
@@ -159,14 +137,14 @@ describe('rendering', () => {
     return () => [...new Set(spy.mock.calls.map(([task]) => task.title))];
   }
 
-  beforeEach(() => openListWith({ title: 'First' }, { title: 'Second' }, { title: 'Third' }));
+  beforeEach(() => startAppInList({ title: 'First' }, { title: 'Second' }, { title: 'Third' }));
 
   it('re-renders only the completed row', async () => {
     const getRenderedTitles = recordRenderedTitles();
 
     await toggleTask('Second');
 
-    await screen.findByLabelText('Balance: 1 Block');
+    await findBalance(1);
     await screen.findByText('Done · 1');
     expect(getRenderedTitles()).toEqual(['Second']);
   });

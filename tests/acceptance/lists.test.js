@@ -1,5 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { readDocument } from '../support/adminDatabase.mjs';
+import { findButton, findHeading, findTask } from '../support/screenQueries';
 import { startSignedInApp } from '../support/testDevice';
 import { createTestUser } from '../support/testUsers.mjs';
 import { enterText, openList, pressButton } from '../support/userActions';
@@ -22,7 +23,7 @@ describe('a new list', () => {
 
     await pressButton('Create list');
 
-    expect(await screen.findByRole('heading', { name: 'Home' })).toBeOnTheScreen();
+    expect(await findHeading('Home')).toBeOnTheScreen();
   });
 
   it('keeps the typed name when the sheet is dismissed', async () => {
@@ -62,7 +63,7 @@ describe('an existing list', () => {
   }
 
   it('shows its task counts in the index', async () => {
-    expect(await screen.findByRole('button', { name: 'Home, 1 open of 2' })).toBeOnTheScreen();
+    expect(await findButton('Home, 1 open of 2')).toBeOnTheScreen();
   });
 
   it('can be renamed', async () => {
@@ -87,7 +88,7 @@ describe('an existing list', () => {
 
     await pressButton('Cancel');
 
-    expect(await screen.findByRole('checkbox', { name: 'Open task' })).toBeOnTheScreen();
+    expect(await findTask('Open task')).toBeOnTheScreen();
   });
 
   it('says so when another device deletes it', async () => {

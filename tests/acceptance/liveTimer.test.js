@@ -3,9 +3,11 @@ import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useTimerControls } from '../../src/hooks/useTimerControls';
 import { getTaskDetails } from '../../src/utils/tasks/taskDetails';
 import { readDocument } from '../support/adminDatabase.mjs';
+import { findButton, findHeading, findTask } from '../support/screenQueries';
+import { waitForServerSessions } from '../support/serverQueries';
 import { startSignedInApp } from '../support/testDevice';
 import { createTestUser, matchUsers } from '../support/testUsers.mjs';
-import { readSessions, startPastSession, writeTimerEvent } from '../support/timerFixtures.mjs';
+import { startPastSession, writeTimerEvent } from '../support/timerFixtures.mjs';
 import { enterText, openTab, pressButton } from '../support/userActions';
 
 // These call the real functions, and count the renders of the panel and of task rows.
@@ -105,12 +107,12 @@ describe("the partner's timer", () => {
 
   it('appears on the shared list without re-rendering other rows', async () => {
     await pressButton('Shared list');
-    await screen.findByRole('checkbox', { name: 'Write API tests' });
+    await findTask('Write API tests');
     getTaskDetails.mockClear();
 
     await sendPartnerEvent();
 
-    const row = await screen.findByRole('button', { name: /Jonas is focusing$/ });
+    const row = await findButton(/Jonas is focusing$/);
     expect(row).toHaveTextContent(/^Write API tests.*24:\d\d$/);
     expect(getTaskDetails.mock.calls.map(([{ title }]) => title)).toEqual(['Write API tests']);
   });
@@ -163,9 +165,7 @@ describe("the user's timer", () => {
 
     await pressButton('Pause');
 
-    await waitFor(async () =>
-      expect(await readSessions(maya)).toMatchObject([{ state: 'paused' }]),
-    );
+    await waitForServerSessions(maya, [{ state: 'paused' }]);
     expect(lastOwnEvent).toBeUndefined();
   });
 
@@ -173,7 +173,7 @@ describe("the user's timer", () => {
     await pressButton('Start');
     await enterText('Find or add a task', 'Review the code 40m');
     await pressButton('Add and start Review the code');
-    await screen.findByRole('button', { name: 'Pause' });
+    await findButton('Pause');
     await pressButton('Shared list');
 
     expect(await screen.findByText('0 of 40 min')).toBeOnTheScreen();
@@ -182,7 +182,7 @@ describe("the user's timer", () => {
   it('completes the task from "Mark task done?"', async () => {
     await startTimer();
     await pressButton('Stop');
-    await screen.findByRole('heading', { name: 'Mark task done?' });
+    await findHeading('Mark task done?');
     await pressButton('Mark done');
 
     await waitFor(async () =>
@@ -196,9 +196,7 @@ describe("the user's timer", () => {
 
     await jonas.applyMutation('updateTask', task.id, { done: true });
 
-    expect(
-      await screen.findByRole('button', { name: /Done by Jonas, You are focusing$/ }),
-    ).toBeOnTheScreen();
+    expect(await findButton(/Done by Jonas, You are focusing$/)).toBeOnTheScreen();
   });
 
   it('continues on the private copy after unmatching', async () => {
@@ -207,9 +205,7 @@ describe("the user's timer", () => {
 
     await jonas.callFunction('endMatch', { matchId });
 
-    expect(
-      await screen.findByRole('button', { name: 'Edit Fix the login form, You are focusing' }),
-    ).toBeOnTheScreen();
+    expect(await findButton('Edit Fix the login form, You are focusing')).toBeOnTheScreen();
   });
 
   it('takes one line while the keyboard is open', async () => {
@@ -217,7 +213,7 @@ describe("the user's timer", () => {
 
     await startTimer();
 
-    await screen.findByRole('button', { name: 'Pause' });
+    await findButton('Pause');
     expect(await findTimer(/You/)).toHaveTextContent(/^You00:\d\d$/);
   });
 });

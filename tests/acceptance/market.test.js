@@ -1,9 +1,10 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { findButton, findHeading } from '../support/screenQueries';
 import { startSignedInApp } from '../support/testDevice';
 import { createTestUser } from '../support/testUsers.mjs';
 import { storeBuild } from '../support/testWall.mjs';
 import { pressButton } from '../support/userActions';
-import { findButton, openWallSection, storeTestPosters } from '../support/wallScreen';
+import { openWallSection, storeTestPosters } from '../support/wallScreen';
 
 let user;
 
@@ -44,7 +45,7 @@ it('exchanges a build that has no tile placed', async () => {
 
   await pressButton('Select: Peak');
 
-  expect(await screen.findByRole('heading', { name: 'Peak' })).toBeOnTheScreen();
+  expect(await findHeading('Peak')).toBeOnTheScreen();
 });
 
 it('locks the other posters once a tile is placed', async () => {
@@ -82,7 +83,7 @@ it('displays the empty state for an empty catalogue', async () => {
 
   await openWallSection('Market');
 
-  expect(await screen.findByRole('heading', { name: 'No posters yet' })).toBeOnTheScreen();
+  expect(await findHeading('No posters yet')).toBeOnTheScreen();
 });
 
 it('recovers from a listener error', async () => {
@@ -90,7 +91,7 @@ it('recovers from a listener error', async () => {
     onError(new Error('resource-exhausted')),
   );
   await openWallSection('Market');
-  await screen.findByRole('heading', { name: "Couldn't load the posters" });
+  await findHeading("Couldn't load the posters");
   const retryButton = await findButton('Retry');
   interception.mockRestore();
 

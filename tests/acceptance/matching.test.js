@@ -1,6 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import { queryDocuments, readDocument, writeDocument } from '../support/adminDatabase.mjs';
+import { findHeading, findTask } from '../support/screenQueries';
 import { cancelSearches, createSearchUser } from '../support/searchUsers.mjs';
 import { startSignedInApp } from '../support/testDevice';
 import { setServiceReachable } from '../support/testNetwork';
@@ -12,7 +13,6 @@ let device;
 
 afterEach(cancelSearches);
 
-const findHeading = (name) => screen.findByRole('heading', { name });
 const respondAs = (member, matchId, accepted) =>
   member.callFunction('respondToMatch', { matchId, accepted });
 
@@ -67,7 +67,7 @@ describe('an offered match', () => {
     await pressButton('Shared list');
 
     expect(lists).toHaveLength(1);
-    expect(await screen.findByRole('checkbox', { name: 'Write API tests' })).toBeOnTheScreen();
+    expect(await findTask('Write API tests')).toBeOnTheScreen();
   });
 
   it('returns the user to the queue when the partner skips', async () => {

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { screen, waitFor } from '@testing-library/react-native';
 import { Text } from '../../src/ui/Text';
 import { openConversation, startAppInConversation } from '../support/conversationActions';
+import { findButton, findHeading } from '../support/screenQueries';
 import { createTestConversation } from '../support/testConversation.mjs';
 import { startSignedInApp } from '../support/testDevice';
 import { enterText, openTab, pressButton } from '../support/userActions';
@@ -76,10 +77,10 @@ describe('while offline', () => {
   it('displays an error for unseen messages until the connection returns', async () => {
     const device = await startSignedInApp(conversation.user);
     await openTab('Chat');
-    await screen.findByRole('button', { name: /^Jonas Richter/ });
+    await findButton(/^Jonas Richter/);
     device.setOnline(false);
     await openConversation();
-    await screen.findByRole('heading', { name: "Couldn't load messages" });
+    await findHeading("Couldn't load messages");
 
     device.setOnline(true);
 
@@ -94,11 +95,11 @@ describe('the read position', () => {
   beforeEach(async () => {
     await sendPartnerMessage('Morning!');
     device = await startAppInConversation(conversation);
-    await expectReadPosition(1);
+    await waitForReadPosition(1);
     callFunction = jest.spyOn(device.services.backend, 'callFunction');
   });
 
-  function expectReadPosition(sequenceNumber) {
+  function waitForReadPosition(sequenceNumber) {
     return waitFor(async () => {
       const { readSequenceNumbers } = await conversation.readMatch();
       expect(readSequenceNumbers[conversation.user.userId]).toBe(sequenceNumber);
@@ -118,7 +119,7 @@ describe('the read position', () => {
 
     device.setAppState('active');
 
-    await expectReadPosition(2);
+    await waitForReadPosition(2);
   });
 
   it('advances only once the screen is focused', async () => {
@@ -127,7 +128,7 @@ describe('the read position', () => {
 
     await pressButton('Back');
 
-    await expectReadPosition(2);
+    await waitForReadPosition(2);
   });
 
   it('is reported again after a failed request', async () => {
@@ -135,7 +136,7 @@ describe('the read position', () => {
 
     await sendPartnerMessage('Still there?');
 
-    await expectReadPosition(2);
+    await waitForReadPosition(2);
   });
 });
 

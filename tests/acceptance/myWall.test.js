@@ -1,10 +1,12 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { deferCalls } from '../support/callInterception';
+import { findButton } from '../support/screenQueries';
 import { startSignedInApp } from '../support/testDevice';
 import { setServiceReachable } from '../support/testNetwork';
 import { createTestUser } from '../support/testUsers.mjs';
 import { readHungTitles, storeBuild, storeHungBuilds } from '../support/testWall.mjs';
 import { pressButton } from '../support/userActions';
-import { deferCalls, findButton, openWallSection, storeTestPosters } from '../support/wallScreen';
+import { openWallSection, storeTestPosters } from '../support/wallScreen';
 
 let user;
 
@@ -19,7 +21,7 @@ async function openSection(sectionTitle) {
   return device;
 }
 
-function expectStoredWall(expectedTitles) {
+function waitForServerWall(expectedTitles) {
   return waitFor(async () => expect(await readHungTitles(user)).toEqual(expectedTitles));
 }
 
@@ -47,7 +49,7 @@ it('hangs a poster from the tray with two taps', async () => {
   await pressButton('Spot 5: empty');
 
   expect(await findButton('Spot 5: Pond')).toBeOnTheScreen();
-  await expectStoredWall({ 4: 'Pond' });
+  await waitForServerWall({ 4: 'Pond' });
 });
 
 it('keeps a finished poster in the tray when the wall is full', async () => {
@@ -76,16 +78,16 @@ describe('with two hung posters', () => {
     await pressButton('Spot 2: Peak');
 
     expect(await findButton('Spot 1: Peak')).toBeOnTheScreen();
-    await expectStoredWall({ 0: 'Peak', 1: 'Pond' });
+    await waitForServerWall({ 0: 'Peak', 1: 'Pond' });
   });
 
   it('restores a long-pressed poster to its slot with Undo', async () => {
     fireEvent(await findButton('Spot 2: Peak'), 'longPress');
-    await expectStoredWall({ 0: 'Pond' });
+    await waitForServerWall({ 0: 'Pond' });
 
     await pressButton('Undo');
 
-    await expectStoredWall({ 0: 'Pond', 1: 'Peak' });
+    await waitForServerWall({ 0: 'Pond', 1: 'Peak' });
   });
 
   it('reverts a take-down whose request fails', async () => {

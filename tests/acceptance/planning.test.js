@@ -1,9 +1,8 @@
-import {
-  addCalendarDays,
-  formatCalendarDate,
-} from '@focus-buddy-do/functions/domain/calendarDates';
 import { screen } from '@testing-library/react-native';
-import { expectServerTasks, expectTaskRows } from '../support/taskQueries';
+import { createListWithTasks } from '../support/listScenario';
+import { findHeading, waitForTaskRows } from '../support/screenQueries';
+import { waitForServerTasks } from '../support/serverQueries';
+import { TODAY, TOMORROW, YESTERDAY } from '../support/testDates';
 import { startSignedInApp } from '../support/testDevice';
 import { createTestUser, matchUsers } from '../support/testUsers.mjs';
 import {
@@ -15,19 +14,11 @@ import {
   toggleTask,
 } from '../support/userActions';
 
-const today = formatCalendarDate(new Date());
-const yesterday = addCalendarDays(today, -1);
-const tomorrow = addCalendarDays(today, 1);
 let user;
 
 beforeEach(async () => {
   user = await createTestUser();
 });
-
-async function createListWithTasks(name, tasks) {
-  const { id: listId } = await user.createList(name);
-  for (const fields of tasks) await user.createTask({ listId, ...fields });
-}
 
 async function openTile(name) {
   const device = await startSignedInApp(user);
@@ -37,35 +28,37 @@ async function openTile(name) {
 
 describe('Today', () => {
   it('lists the due tasks of all lists under their total estimate', async () => {
-    await createListWithTasks('Biology', [
-      { title: 'Read ch. 3', dueDate: today, estimateMin: 45 },
-      { title: 'Mock exam', dueDate: tomorrow, estimateMin: 90 },
+    await createListWithTasks(user, 'Biology', [
+      { title: 'Read ch. 3', dueDate: TODAY, estimateMin: 45 },
+      { title: 'Mock exam', dueDate: TOMORROW, estimateMin: 90 },
     ]);
-    await createListWithTasks('Home', [{ title: 'Laundry', dueDate: yesterday, estimateMin: 50 }]);
+    await createListWithTasks(user, 'Home', [
+      { title: 'Laundry', dueDate: YESTERDAY, estimateMin: 50 },
+    ]);
 
     await openTile('Today, 2 tasks');
 
-    await expectTaskRows(['Laundry, Yesterday, 50 min, Home', 'Read ch. 3, 45 min, Biology']);
+    await waitForTaskRows(['Laundry, Yesterday, 50 min, Home', 'Read ch. 3, 45 min, Biology']);
     expect(screen.getByText('2 tasks · about 1 h 35 min')).toBeOnTheScreen();
   });
 
   it('changes from nothing planned to all done when the only task is completed', async () => {
     await user.createList('Home');
     await openTile('Today, 0 tasks');
-    await screen.findByRole('heading', { name: 'Nothing planned for today' });
+    await findHeading('Nothing planned for today');
 
     await addTask('Laundry');
     await toggleTask('Laundry');
 
-    expect(await screen.findByRole('heading', { name: 'All done for today' })).toBeOnTheScreen();
+    expect(await findHeading('All done for today')).toBeOnTheScreen();
   });
 });
 
 describe('Move to today', () => {
   beforeEach(() =>
-    createListWithTasks('Home', [
+    createListWithTasks(user, 'Home', [
       { title: 'Tax return', dueDate: '2020-01-31' },
-      { title: 'Laundry', dueDate: yesterday },
+      { title: 'Laundry', dueDate: YESTERDAY },
     ]),
   );
 
@@ -74,10 +67,10 @@ describe('Move to today', () => {
     device.setOnline(false);
 
     await pressButton('Move to today');
-    await expectTaskRows(['Tax return, Home, Pending', 'Laundry, Home, Pending']);
+    await waitForTaskRows(['Tax return, Home, Pending', 'Laundry, Home, Pending']);
     device.setOnline(true);
 
-    await expectServerTasks(user, [{ dueDate: today }, { dueDate: today }]);
+    await waitForServerTasks(user, [{ dueDate: TODAY }, { dueDate: TODAY }]);
   });
 
   it('restores each due date on Undo', async () => {
@@ -86,18 +79,18 @@ describe('Move to today', () => {
 
     await pressButton('Undo');
 
-    await expectTaskRows(['Tax return, 31 Jan 2020, Home', 'Laundry, Yesterday, Home']);
+    await waitForTaskRows(['Tax return, 31 Jan 2020, Home', 'Laundry, Yesterday, Home']);
   });
 
   it('keeps a repeating task on its series', async () => {
-    await createListWithTasks('Bills', [
+    await createListWithTasks(user, 'Bills', [
       { title: 'Rent', dueDate: '2020-01-31', repeatRule: 'monthly' },
     ]);
     await openTile('Today, 3 tasks');
 
     await pressButton('Move to today');
 
-    await expectServerTasks(user, [{}, {}, { dueDate: today, repeatAnchorDate: '2020-01-31' }]);
+    await waitForServerTasks(user, [{}, {}, { dueDate: TODAY, repeatAnchorDate: '2020-01-31' }]);
   });
 });
 
@@ -113,7 +106,7 @@ describe('a task added in Today', () => {
     await pressButton('Today, 0 tasks');
     await addTask('Dishes');
 
-    await expectTaskRows(['Dishes, Home']);
+    await waitForTaskRows(['Dishes, Home']);
   });
 
   it('goes to the list chosen with the chip', async () => {
@@ -126,7 +119,7 @@ describe('a task added in Today', () => {
     await pressControl('radio', 'Home');
     await pressButton('Add task');
 
-    await expectTaskRows(['Dishes, Home']);
+    await waitForTaskRows(['Dishes, Home']);
   });
 
   it('goes to a new Inbox when the account has no list', async () => {
@@ -135,7 +128,7 @@ describe('a task added in Today', () => {
 
     await addTask('Dishes');
 
-    await expectTaskRows(['Dishes, Inbox']);
+    await waitForTaskRows(['Dishes, Inbox']);
   });
 
   it('goes to a new Inbox when the only list is shared', async () => {
@@ -144,7 +137,7 @@ describe('a task added in Today', () => {
 
     await addTask('Dishes');
 
-    await expectTaskRows(['Dishes, Inbox']);
+    await waitForTaskRows(['Dishes, Inbox']);
   });
 
   it('is announced when it is due on another day', async () => {
@@ -159,55 +152,16 @@ describe('a task added in Today', () => {
 
 describe('Upcoming', () => {
   it('groups the tasks after today by date', async () => {
-    await createListWithTasks('Home', [
+    await createListWithTasks(user, 'Home', [
       { title: 'Renew passport', dueDate: '2040-03-05' },
-      { title: 'Laundry', dueDate: today },
+      { title: 'Laundry', dueDate: TODAY },
     ]);
     await openTile('Upcoming, 1 task');
 
     await addTask('Dishes');
 
-    await expectTaskRows(['Dishes, Home', 'Renew passport, Home']);
+    await waitForTaskRows(['Dishes, Home', 'Renew passport, Home']);
     expect(screen.getByRole('heading', { name: /^Tomorrow · / })).toBeOnTheScreen();
     expect(screen.getByRole('heading', { name: 'Monday, 5 March 2040' })).toBeOnTheScreen();
-  });
-});
-
-describe('Search', () => {
-  beforeEach(async () => {
-    await createListWithTasks('Home', [
-      { title: 'Birthday', notes: 'Ask Zoë\nMeet at the cafe' },
-      { title: 'Trip', steps: { first: { title: 'Find a CAFÉ' } } },
-      { title: 'Book the Café' },
-      { title: 'Laundry' },
-    ]);
-    await openTile('Search');
-  });
-
-  it('matches titles, notes and steps regardless of case or accents', async () => {
-    await enterText('Search tasks', 'cafÉ');
-
-    await expectTaskRows([
-      'Book the Café, Home',
-      'Birthday, Meet at the cafe, Home',
-      'Trip, Find a CAFÉ, 0/1, Home',
-    ]);
-  });
-
-  it('says when a further keystroke leaves no match', async () => {
-    await enterText('Search tasks', 'laun');
-    await expectTaskRows(['Laundry, Home']);
-
-    await enterText('Search tasks', 'launx');
-
-    expect(await screen.findByRole('heading', { name: 'No matching tasks' })).toBeOnTheScreen();
-  });
-
-  it('moves a result to Done when it is completed', async () => {
-    await enterText('Search tasks', 'laundry');
-
-    await toggleTask('Laundry');
-
-    expect(await screen.findByRole('heading', { name: 'Done · 1' })).toBeOnTheScreen();
   });
 });

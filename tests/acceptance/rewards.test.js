@@ -1,14 +1,12 @@
-import {
-  addCalendarDays,
-  formatCalendarDate,
-} from '@focus-buddy-do/functions/domain/calendarDates';
+import { addCalendarDays } from '@focus-buddy-do/functions/domain/calendarDates';
 import { screen } from '@testing-library/react-native';
 import { readDocument, writeDocument } from '../support/adminDatabase.mjs';
+import { findBalance } from '../support/screenQueries';
+import { TODAY } from '../support/testDates';
 import { startSignedInApp } from '../support/testDevice';
 import { createTestUser } from '../support/testUsers.mjs';
 import { addTask, openList, pressButton, toggleTask } from '../support/userActions';
 
-const today = formatCalendarDate(new Date());
 let user;
 
 beforeEach(async () => {
@@ -23,8 +21,6 @@ async function completeImportantTask() {
   await pressButton('Star Read ch. 3');
   await toggleTask('Read ch. 3');
 }
-
-const findBalance = (amount) => screen.findByLabelText(`Balance: ${amount} Blocks`);
 
 it('credits 2 Blocks for an important task', async () => {
   await completeImportantTask();
@@ -67,8 +63,8 @@ it('credits a reopened task once when it is completed again', async () => {
 });
 
 it('explains that a completion past the daily cap earns nothing', async () => {
-  const stats = { id: today, date: today, doneCount: 50, rewardedCount: 50, focusSec: 0 };
-  await writeDocument(`users/${user.userId}/dailyStats/${today}`, stats);
+  const stats = { id: TODAY, date: TODAY, doneCount: 50, rewardedCount: 50, focusSec: 0 };
+  await writeDocument(`users/${user.userId}/dailyStats/${TODAY}`, stats);
 
   await completeImportantTask();
 
@@ -77,7 +73,7 @@ it('explains that a completion past the daily cap earns nothing', async () => {
 
 describe('with a streak of 4 that ended two days ago', () => {
   beforeEach(() => {
-    const streak = { currentStreak: 4, bestStreak: 4, lastStreakDate: addCalendarDays(today, -2) };
+    const streak = { currentStreak: 4, bestStreak: 4, lastStreakDate: addCalendarDays(TODAY, -2) };
     return writeDocument(`users/${user.userId}`, streak);
   });
 

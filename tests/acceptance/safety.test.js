@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { queryDocuments, readDocument } from '../support/adminDatabase.mjs';
 import { selectMenuAction, startAppInConversation } from '../support/conversationActions';
+import { findButton, findHeading } from '../support/screenQueries';
 import { createTestConversation } from '../support/testConversation.mjs';
 import { setServiceReachable } from '../support/testNetwork';
 import { enterText, pressButton, pressControl } from '../support/userActions';
@@ -58,7 +59,7 @@ describe('unmatching', () => {
   it('is disabled while offline', async () => {
     device.setOnline(false);
 
-    const button = await screen.findByRole('button', { name: 'Unmatch', disabled: true });
+    const button = await findButton('Unmatch', { disabled: true });
     expect(button).toBeOnTheScreen();
   });
 });
@@ -70,7 +71,7 @@ describe('reporting', () => {
     await pressControl('radio', 'Spam or scam');
     await enterText('Details', 'Sells a course');
     await pressButton('Send report');
-    await screen.findByRole('heading', { name: 'Report sent. Block Jonas?' });
+    await findHeading('Report sent. Block Jonas?');
   }
 
   it('requires a reason', async () => {

@@ -1,5 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { writeDocument } from '../support/adminDatabase.mjs';
+import { deferCalls, dropNextResponse } from '../support/callInterception';
 import {
   openConversation,
   startAppInConversation,
@@ -17,28 +18,18 @@ beforeEach(async () => {
   device = await startAppInConversation(conversation);
 });
 
-function expectStoredTexts(texts) {
+function waitForServerTexts(texts) {
   return waitFor(async () => expect(await conversation.readMessageTexts()).toEqual(texts));
 }
-
-/** Replaces the next request with `handleRequest(sendRequest)`. */
-function interceptNextRequest(handleRequest) {
-  const { callFunction } = device.services.backend;
-  jest
-    .spyOn(device.services.backend, 'callFunction')
-    .mockImplementationOnce((name, payload) => handleRequest(() => callFunction(name, payload)));
-}
-
-const suspendNextRequest = () => interceptNextRequest(() => new Promise(() => {}));
 
 it('sends a starter from the first-message prompt', async () => {
   await pressButton('Send “What are you working on?”');
 
-  await expectStoredTexts(['What are you working on?']);
+  await waitForServerTexts(['What are you working on?']);
 });
 
 it('displays a message as sending before the server responds', async () => {
-  suspendNextRequest();
+  deferCalls(device, 'sendMessage');
 
   await submitMessage('Morning!');
 
@@ -48,19 +39,17 @@ it('displays a message as sending before the server responds', async () => {
 });
 
 it('resumes sending in order after a restart', async () => {
-  suspendNextRequest();
+  deferCalls(device, 'sendMessage');
   await submitMessage('First');
   await submitMessage('Second');
 
   await device.restartApp();
 
-  await expectStoredTexts(['First', 'Second']);
+  await waitForServerTexts(['First', 'Second']);
 });
 
 it('displays a message once when its response is lost', async () => {
-  interceptNextRequest((sendRequest) =>
-    sendRequest().then(() => Promise.reject(new Error('timeout'))),
-  );
+  dropNextResponse(device);
 
   await submitMessage('Morning!');
 
@@ -81,7 +70,7 @@ it('keeps a draft after a restart', async () => {
 it('sends a message of 2,000 code points', async () => {
   await submitMessage('📚'.repeat(2000));
 
-  await expectStoredTexts(['📚'.repeat(2000)]);
+  await waitForServerTexts(['📚'.repeat(2000)]);
 });
 
 it('refuses a message of 2,001 characters without clearing it', async () => {
@@ -123,19 +112,19 @@ describe('with a failed message', () => {
 
     await pressButton('Retry');
 
-    await expectStoredTexts(['First']);
+    await waitForServerTexts(['First']);
   });
 
   it('sends it before the next message', async () => {
     await submitMessage('Second');
 
-    await expectStoredTexts(['First', 'Second']);
+    await waitForServerTexts(['First', 'Second']);
   });
 
   it('never sends it after Remove', async () => {
     await pressButton('Remove');
     await submitMessage('Second');
 
-    await expectStoredTexts(['Second']);
+    await waitForServerTexts(['Second']);
   });
 });

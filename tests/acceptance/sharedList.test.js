@@ -1,17 +1,16 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { queryDocuments, readDocument } from '../support/adminDatabase.mjs';
 import { startAppInConversation } from '../support/conversationActions';
+import { findBalance, findButton } from '../support/screenQueries';
 import { createTestConversation } from '../support/testConversation.mjs';
 import { startSignedInApp } from '../support/testDevice';
-import { addTask, pressButton, toggleTask } from '../support/userActions';
+import { addTask, enterText, pressButton, toggleTask } from '../support/userActions';
 
 let conversation;
 
 beforeEach(async () => {
   conversation = await createTestConversation();
 });
-
-const findButton = (name) => screen.findByRole('button', { name });
 
 function createPartnerTask() {
   return conversation.partner.createTask({ listId: conversation.listId, title: 'Write API tests' });
@@ -45,7 +44,7 @@ it('credits the user who completes a task that the partner added', async () => {
 
   await toggleTask('Write API tests');
 
-  expect(await screen.findByLabelText('Balance: 1 Block')).toBeOnTheScreen();
+  expect(await findBalance(1)).toBeOnTheScreen();
   expect(await findButton('Edit Write API tests, Added by Jonas, Done by you')).toBeOnTheScreen();
   expect((await readDocument(`tasks/${task.id}`)).doneBy).toBe(conversation.user.userId);
 });
@@ -67,4 +66,34 @@ it('opens the private copy after the partner unmatches', async () => {
   await pressButton('Your list');
 
   expect(await findButton('Edit Write API tests')).toBeOnTheScreen();
+});
+
+describe('while it is open above its conversation', () => {
+  let device;
+
+  beforeEach(async () => {
+    device = await startAppInConversation(conversation);
+    await pressButton('Shared list');
+    await screen.findByText(/^Shared with Jonas/);
+  });
+
+  it('returns to the open conversation when its notification is tapped', async () => {
+    const route = { name: 'Conversation', params: { matchId: conversation.matchId } };
+
+    act(() => device.push.emitOpen({ userId: conversation.user.userId, route }));
+
+    await screen.findByLabelText('Message Jonas');
+    expect(screen.getAllByLabelText('Message Jonas', { includeHiddenElements: true })).toHaveLength(
+      1,
+    );
+  });
+
+  it('keeps the add-task draft when the partner unmatches', async () => {
+    await enterText('Add a task', 'Fix the login');
+
+    await conversation.partner.callFunction('endMatch', { matchId: conversation.matchId });
+
+    await waitFor(() => expect(screen.queryByText(/^Shared with Jonas/)).toBeNull());
+    expect(await screen.findByLabelText('Add a task')).toHaveDisplayValue('Fix the login');
+  });
 });

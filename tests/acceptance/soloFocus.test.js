@@ -1,8 +1,10 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { readDocument } from '../support/adminDatabase.mjs';
+import { findButton, findTask } from '../support/screenQueries';
+import { waitForServerSessions } from '../support/serverQueries';
 import { startSignedInApp } from '../support/testDevice';
 import { createTestUser } from '../support/testUsers.mjs';
-import { readSessions, startPastSession } from '../support/timerFixtures.mjs';
+import { startPastSession } from '../support/timerFixtures.mjs';
 import { enterText, openList, openTask, pressButton, toggleTask } from '../support/userActions';
 
 const mockWakeLockTags = new Set();
@@ -39,11 +41,7 @@ const TIMER_BAR = { name: /^Open Focus/ };
 async function startAppWithSession(elapsedMin) {
   await startPastSession(user, { taskId: task.id, elapsedSec: elapsedMin * 60 + 2 });
   device = await startSignedInApp(user);
-  await screen.findByRole('button', { name: 'Open Focus, Read ch. 3' });
-}
-
-function waitForSessions(expectedSessions) {
-  return waitFor(async () => expect(await readSessions(user)).toMatchObject(expectedSessions));
+  await findButton('Open Focus, Read ch. 3');
 }
 
 describe('without a session', () => {
@@ -56,7 +54,7 @@ describe('without a session', () => {
     await enterText('Find or add a task', 'Outline the essay');
     await pressButton('Add and start Outline the essay');
 
-    await screen.findByRole('button', { name: 'Pause' });
+    await findButton('Pause');
     expect(screen.getByText('Outline the essay')).toBeOnTheScreen();
     expect(screen.getByRole('timer')).toHaveTextContent(/of 25 min$/);
   });
@@ -64,7 +62,7 @@ describe('without a session', () => {
   it('filters the picker by the typed text', async () => {
     await user.createTask({ listId: task.listId, title: 'Email the tutor' });
     await pressButton('Focus on a task');
-    await screen.findByRole('button', { name: 'Start Email the tutor' });
+    await findButton('Start Email the tutor');
 
     await enterText('Find or add a task', 'tutor');
 
@@ -89,12 +87,10 @@ describe('without a session', () => {
     await openTask('Read ch. 3');
     await enterText('Title', 'Read ch. 4');
     await pressButton('Focus');
-    await screen.findByRole('button', { name: 'Pause' });
+    await findButton('Pause');
     await pressButton('Close');
 
-    expect(
-      await screen.findByRole('button', { name: /^Edit Read ch. 4, You are focusing/ }),
-    ).toBeOnTheScreen();
+    expect(await findButton(/^Edit Read ch. 4, You are focusing/)).toBeOnTheScreen();
   });
 
   it('starts no timer from an invalid Task edit form', async () => {
@@ -106,20 +102,18 @@ describe('without a session', () => {
     await pressButton('Close');
     await pressButton('Discard');
 
-    expect(
-      await screen.findByRole('button', { name: 'Edit Read ch. 3, 45 min' }),
-    ).toBeOnTheScreen();
+    expect(await findButton('Edit Read ch. 3, 45 min')).toBeOnTheScreen();
   });
 
   it('counts 35 minutes offline across a restart during an overnight pause', async () => {
     const startedAt = Date.now();
     async function pressAfterMinutes(minuteCount, name) {
-      await screen.findByRole('button', { name });
+      await findButton(name);
       setDeviceTime(startedAt + minuteCount * 60_000);
       await pressButton(name);
     }
     await pressButton('Focus on a task');
-    await screen.findByRole('button', { name: 'Start Read ch. 3' });
+    await findButton('Start Read ch. 3');
     device.setOnline(false);
 
     await pressAfterMinutes(0, 'Start Read ch. 3');
@@ -169,7 +163,7 @@ describe('18 minutes into a session', () => {
     await openTask('Email the tutor');
     await pressButton('Focus');
 
-    await waitForSessions([
+    await waitForServerSessions(user, [
       { taskId: task.id, state: 'stopped', beforeAutoStop: null },
       { taskId: otherTask.id, state: 'running' },
     ]);
@@ -180,9 +174,7 @@ describe('18 minutes into a session', () => {
 
     await startPastSession(user, { taskId: otherTask.id, elapsedSec: 0 });
 
-    expect(
-      await screen.findByRole('button', { name: 'Open Focus, Email the tutor' }),
-    ).toBeOnTheScreen();
+    expect(await findButton('Open Focus, Email the tutor')).toBeOnTheScreen();
   });
 
   it('leaves the task open after "Not yet"', async () => {
@@ -192,7 +184,7 @@ describe('18 minutes into a session', () => {
     await pressButton('Not yet');
     await openList('Biology');
 
-    expect(await screen.findByRole('checkbox', { name: 'Read ch. 3' })).not.toBeChecked();
+    expect(await findTask('Read ch. 3')).not.toBeChecked();
   });
 
   it('records the focus time of an offline stop after reconnecting', async () => {
@@ -202,7 +194,7 @@ describe('18 minutes into a session', () => {
 
     device.setOnline(true);
 
-    await waitForSessions([{ state: 'stopped' }]);
+    await waitForServerSessions(user, [{ state: 'stopped' }]);
     const { focusSecTotal } = await readDocument(`users/${user.userId}`);
     expect(Math.floor(focusSecTotal / 60)).toBe(18);
   });
@@ -211,7 +203,7 @@ describe('18 minutes into a session', () => {
     await openList('Biology');
     await toggleTask('Read ch. 3');
 
-    await waitForSessions([{ state: 'stopped' }]);
+    await waitForServerSessions(user, [{ state: 'stopped' }]);
   });
 
   it('still counts the time after the task is deleted', async () => {

@@ -1,8 +1,8 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
-import { readDocument } from '../support/adminDatabase.mjs';
-import { startSignedInApp } from '../support/testDevice';
-import { createTestUser } from '../support/testUsers.mjs';
+import { startAppInList } from '../support/listScenario';
+import { findButton, findHeading, findTask } from '../support/screenQueries';
+import { waitForServerDocument } from '../support/serverQueries';
 import { enterText, openList, openTask, pressButton, pressControl } from '../support/userActions';
 
 let user;
@@ -10,11 +10,9 @@ let task;
 let device;
 
 beforeEach(async () => {
-  user = await createTestUser();
-  const list = await user.createList('Biology');
-  task = await user.createTask({ listId: list.id, title: 'Read ch. 3' });
-  device = await startSignedInApp(user);
-  await openList('Biology');
+  const scenario = await startAppInList({ title: 'Read ch. 3' });
+  ({ user, device } = scenario);
+  [task] = scenario.tasks;
   await openTask('Read ch. 3');
 });
 
@@ -23,25 +21,19 @@ async function pickDateTime(value) {
   if (Platform.OS === 'ios') await pressButton('Done');
 }
 
-function expectStoredTask(expectedFields) {
-  return waitFor(async () =>
-    expect(await readDocument(`tasks/${task.id}`)).toMatchObject(expectedFields),
-  );
-}
+const waitForServerTask = (fields) => waitForServerDocument(`tasks/${task.id}`, fields);
 
 it('shows the saved values after a restart', async () => {
   await enterText('Title', 'Read ch. 4');
   await pressButton('Pick a date');
   await pickDateTime(new Date(2041, 0, 15));
   await pressButton('Save');
-  await screen.findByRole('checkbox', { name: 'Read ch. 4' });
+  await findTask('Read ch. 4');
 
   await device.restartApp();
   await openList('Biology');
 
-  expect(
-    await screen.findByRole('button', { name: 'Edit Read ch. 4, 15 Jan 2041' }),
-  ).toBeOnTheScreen();
+  expect(await findButton('Edit Read ch. 4, 15 Jan 2041')).toBeOnTheScreen();
 });
 
 it('completes the edited task with Mark done', async () => {
@@ -49,7 +41,7 @@ it('completes the edited task with Mark done', async () => {
 
   await pressButton('Mark done');
 
-  await expectStoredTask({ title: 'Read ch. 4', done: true });
+  await waitForServerTask({ title: 'Read ch. 4', done: true });
 });
 
 it('stores the optional fields', async () => {
@@ -63,7 +55,7 @@ it('stores the optional fields', async () => {
 
   await pressButton('Save');
 
-  await expectStoredTask({
+  await waitForServerTask({
     notes: 'Pages 40 to 62',
     important: true,
     estimateMin: 35,
@@ -78,7 +70,7 @@ it('moves the task to another list', async () => {
 
   await pressButton('Save');
 
-  await expectStoredTask({ listId: otherList.id });
+  await waitForServerTask({ listId: otherList.id });
 });
 
 it('leaves a field that another device changed meanwhile', async () => {
@@ -87,7 +79,7 @@ it('leaves a field that another device changed meanwhile', async () => {
 
   await pressButton('Save');
 
-  await expectStoredTask({ title: 'Renamed elsewhere', notes: 'My notes' });
+  await waitForServerTask({ title: 'Renamed elsewhere', notes: 'My notes' });
 });
 
 it.each([
@@ -120,7 +112,7 @@ it('asks before closing a changed form', async () => {
 
   await pressButton('Close');
 
-  expect(await screen.findByRole('heading', { name: 'Discard your changes?' })).toBeOnTheScreen();
+  expect(await findHeading('Discard your changes?')).toBeOnTheScreen();
 });
 
 it('deletes the task after confirmation', async () => {
@@ -128,7 +120,7 @@ it('deletes the task after confirmation', async () => {
 
   await pressButton('Delete');
 
-  await expectStoredTask({ deletedAt: expect.any(Number) });
+  await waitForServerTask({ deletedAt: expect.any(Number) });
 });
 
 it('saves the typed text as a new task when another device deleted this one', async () => {
@@ -137,5 +129,5 @@ it('saves the typed text as a new task when another device deleted this one', as
 
   await pressButton('Save as new task');
 
-  expect(await screen.findByRole('checkbox', { name: 'Read ch. 4' })).toBeOnTheScreen();
+  expect(await findTask('Read ch. 4')).toBeOnTheScreen();
 });

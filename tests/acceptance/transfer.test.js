@@ -5,7 +5,8 @@ import { File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { fileService } from '../../src/services/files';
 import { readDocument } from '../support/adminDatabase.mjs';
-import { expectServerTasks, readMemberDocuments } from '../support/taskQueries';
+import { findButton } from '../support/screenQueries';
+import { readMemberDocuments, waitForServerTasks } from '../support/serverQueries';
 import { startSignedInApp } from '../support/testDevice';
 import { createTestUser } from '../support/testUsers.mjs';
 import { enterText, openTab, pressButton } from '../support/userActions';
@@ -89,7 +90,7 @@ describe('import', () => {
 
     await pressButton('Import');
 
-    await expectServerTasks(user, [{ title: 'Milk', done: true }]);
+    await waitForServerTasks(user, [{ title: 'Milk', done: true }]);
     expect(await readDocument(`users/${user.userId}`)).toMatchObject({ blocksBalance: 0 });
   });
 
@@ -129,7 +130,7 @@ describe('import', () => {
 
     await pressButton('Go to my lists');
 
-    expect(await screen.findByRole('button', { name: /^School, 2 open/ })).toBeOnTheScreen();
+    expect(await findButton(/^School, 2 open/)).toBeOnTheScreen();
   });
 });
 
@@ -151,7 +152,7 @@ describe('export', () => {
     await user.createTask({ listId, title: 'Essay', done: true });
     await user.createTask({ listId, ...examFields });
     await pressButton('Back');
-    await screen.findByRole('button', { name: /^School, 1 open/ });
+    await findButton(/^School, 1 open/);
     await openTab('Profile');
     await pressButton('Import and export');
 
@@ -166,7 +167,7 @@ describe('export', () => {
     await screen.findByText('Import complete');
     const lists = await readMemberDocuments('lists', user);
     expect(lists).toMatchObject([{ name: 'School' }, { name: 'Someday' }]);
-    await expectServerTasks(user, [
+    await waitForServerTasks(user, [
       { listId: lists[0].id, title: 'Essay', done: true },
       { listId: lists[0].id, ...examFields },
     ]);

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { findButton } from './screenQueries';
 import { startSignedInApp } from './testDevice';
 import { enterText, openTab, pressButton } from './userActions';
 
@@ -6,7 +6,7 @@ import { enterText, openTab, pressButton } from './userActions';
 export async function openConversation() {
   await openTab('Chat');
   await pressButton(/^Jonas Richter/);
-  await screen.findByRole('button', { name: 'Conversation options' });
+  await findButton('Conversation options');
 }
 
 /** Resolves to the device. */

@@ -1,4 +1,4 @@
-import { cleanupAsync, render, screen } from '@testing-library/react-native';
+import { cleanupAsync, render } from '@testing-library/react-native';
 import { deleteApp } from 'firebase/app';
 import { getReactNativePersistence } from 'firebase/auth';
 import { setLogLevel } from 'firebase/firestore';
@@ -10,8 +10,9 @@ import { createFakeIdToken } from '../../dev/testAccounts.mjs';
 import { createAuthService } from '../../src/services/authService';
 import { createBackend } from '../../src/services/backend';
 import { createMemoryStorage } from './memoryStorage';
+import { findHeading } from './screenQueries';
 import { releaseListeners, setServiceReachable } from './testNetwork';
-import { pressButton } from './userActions';
+import { openTab, pressButton } from './userActions';
 
 // Firestore logs every connection failure, and tests cause them on purpose.
 setLogLevel('silent');
@@ -120,6 +121,13 @@ export async function startSignedInApp(
 ) {
   device.startApp();
   await pressButton('Continue with Google');
-  await screen.findByRole('heading', { name: 'To-Do' });
+  await findHeading('To-Do');
+  return device;
+}
+
+/** Like startSignedInApp, but resolves on the tab `tabTitle`. */
+export async function startAppOnTab(testUser, tabTitle) {
+  const device = await startSignedInApp(testUser);
+  await openTab(tabTitle);
   return device;
 }

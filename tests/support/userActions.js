@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { findButton } from './screenQueries';
 
 export async function pressControl(role, name) {
   fireEvent.press(await screen.findByRole(role, { name }));
@@ -21,4 +22,11 @@ export async function enterText(label, text) {
 export async function addTask(text) {
   await enterText(/^Add a task/, text);
   await pressButton('Add task');
+}
+
+export async function signOut() {
+  await openTab('Profile');
+  await pressButton('Sign out');
+  await pressButton(/^Sign out (now|anyway)$/);
+  await findButton('Continue with Google');
 }

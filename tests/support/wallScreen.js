@@ -1,4 +1,3 @@
-import { screen } from '@testing-library/react-native';
 import { writeDocument } from './adminDatabase.mjs';
 import { openTab } from './userActions';
 
@@ -35,23 +34,4 @@ export function storeTestPosters() {
 export async function openWallSection(sectionTitle) {
   await openTab('Wall');
   await openTab(sectionTitle);
-}
-
-export const findButton = (name) => screen.findByRole('button', { name });
-
-/** Delays the device's calls of `functionName` until `releaseCalls`, and records their payloads. */
-export function deferCalls({ services: { backend } }, functionName) {
-  const { callFunction } = backend;
-  const deferredCalls = { payloads: [] };
-  const released = new Promise((resolve) => {
-    deferredCalls.releaseCalls = resolve;
-  });
-  jest.spyOn(backend, 'callFunction').mockImplementation(async (name, payload) => {
-    if (name === functionName) {
-      deferredCalls.payloads.push(payload);
-      await released;
-    }
-    return callFunction(name, payload);
-  });
-  return deferredCalls;
 }

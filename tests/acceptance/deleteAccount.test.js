@@ -1,44 +1,22 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { randomUUID } from 'node:crypto';
-import { queryDocuments, readDocument, writeDocument } from '../support/adminDatabase.mjs';
-import {
-  findSignInButton,
-  signOut,
-  waitForScheduledTitles,
-  waitForStorageWithout,
-} from '../support/settingsActions';
-import { createTestDevice, startSignedInApp } from '../support/testDevice';
+import { createAccountScenario } from '../support/accountScenario';
+import { writeDocument } from '../support/adminDatabase.mjs';
+import { dropNextResponse } from '../support/callInterception';
+import { waitForScheduledTitles, waitForStorageWithout } from '../support/deviceQueries';
+import { findHeading } from '../support/screenQueries';
 import { setServiceReachable } from '../support/testNetwork';
 import { createTestUser, matchUsers } from '../support/testUsers.mjs';
-import { addTask, enterText, openList, openTab, pressButton } from '../support/userActions';
+import { enterText, openTab, pressButton, signOut } from '../support/userActions';
 
-jest.mock('../../src/config/appConfig', () => ({
-  getAppConfig: () => ({ contactEmail: 'help@example.com' }),
-}));
-
+let scenario;
 let user;
 let device;
 
 beforeEach(async () => {
-  user = await createTestUser();
-  const list = await user.createList('Biology');
-  await user.createTask({ listId: list.id, title: 'Lab report', dueDate: '2099-01-15' });
-  device = createTestDevice(user.googleAccount);
+  scenario = await createAccountScenario();
+  ({ user, device } = scenario);
 });
-
-async function startApp() {
-  await startSignedInApp(user, device);
-  await waitForScheduledTitles(device, ['Lab report']);
-}
-
-/** Leaves the callables unreachable. */
-async function startAppWithPendingTask() {
-  await startApp();
-  setServiceReachable('functions', false);
-  await openList('Biology');
-  await addTask('Unsent task');
-  await pressButton('Back');
-}
 
 async function enterConfirmation(text) {
   await openTab('Profile');
@@ -53,64 +31,12 @@ async function deleteAccount() {
 
 const deleteOnAnotherDevice = () => user.callFunction('deleteAccount', { confirmation: 'DELETE' });
 const findDeletionNotice = () => screen.findByText('Your account was deleted.');
-const findProfileSetup = () => screen.findByRole('heading', { name: 'Set up your profile' });
+const findProfileSetup = () => findHeading('Set up your profile');
 const getDeleteButton = () => screen.getByRole('button', { name: 'Delete my account' });
-
-describe('sign-out', () => {
-  it('warns about pending edits', async () => {
-    await startAppWithPendingTask();
-    await openTab('Profile');
-
-    await pressButton('Sign out');
-
-    expect(await screen.findByText('1 change not synced yet')).toBeOnTheScreen();
-  });
-
-  it("sends the pending edits at the account's next sign-in", async () => {
-    await startAppWithPendingTask();
-    await signOut();
-    setServiceReachable('functions', true);
-
-    await pressButton('Continue with Google');
-
-    await waitFor(async () => {
-      const tasks = await queryDocuments('tasks', ['createdBy', '==', user.userId]);
-      expect(tasks.map(({ title }) => title).sort()).toEqual(['Lab report', 'Unsent task']);
-    });
-  });
-
-  it('removes drafts from the device', async () => {
-    await startApp();
-    await openList('Biology');
-    await enterText(/^Add a task/, 'Private draft');
-    await pressButton('Back');
-
-    await signOut();
-
-    await waitForStorageWithout(device, 'Private draft');
-  });
-
-  it("shows a second account nothing of the first one's", async () => {
-    const secondUser = await createTestUser({ displayName: 'Jonas Richter' });
-    const list = await secondUser.createList('Work');
-    await secondUser.createTask({ listId: list.id, title: 'Invoice', dueDate: '2099-01-15' });
-    await startAppWithPendingTask();
-    await signOut();
-    device.googleAccount = secondUser.googleAccount;
-
-    await pressButton('Continue with Google');
-
-    await waitForScheduledTitles(device, ['Invoice']);
-    expect(screen.queryByText('Biology')).not.toBeOnTheScreen();
-    await openTab('Profile');
-    await pressButton('Sign out');
-    expect(await screen.findByText('Sign out?')).toBeOnTheScreen();
-  });
-});
 
 describe('deletion', () => {
   it('starts the same Google account from Profile setup', async () => {
-    await startApp();
+    await scenario.startApp();
     await deleteAccount();
     await findDeletionNotice();
 
@@ -122,7 +48,7 @@ describe('deletion', () => {
   });
 
   it('leaves nothing of the account on the device', async () => {
-    await startApp();
+    await scenario.startApp();
 
     await deleteAccount();
 
@@ -134,7 +60,7 @@ describe('deletion', () => {
     const partner = await createTestUser({ displayName: 'Jonas Richter' });
     const matchId = await matchUsers(user, partner);
     await user.callFunction('sendMessage', { messageId: randomUUID(), matchId, text: 'Morning!' });
-    await startApp();
+    await scenario.startApp();
     await deleteAccount();
     await findDeletionNotice();
     device.googleAccount = partner.googleAccount;
@@ -148,7 +74,7 @@ describe('deletion', () => {
   });
 
   it('is disabled for a lowercase confirmation', async () => {
-    await startApp();
+    await scenario.startApp();
 
     await enterConfirmation('delete');
 
@@ -156,7 +82,7 @@ describe('deletion', () => {
   });
 
   it('needs a connection', async () => {
-    await startApp();
+    await scenario.startApp();
     device.setOnline(false);
 
     await enterConfirmation('DELETE');
@@ -166,7 +92,7 @@ describe('deletion', () => {
   });
 
   it('can be retried after a failed request', async () => {
-    await startApp();
+    await scenario.startApp();
     setServiceReachable('functions', false);
     await deleteAccount();
     await screen.findByText("Couldn't connect. Check your connection and try again.");
@@ -178,12 +104,8 @@ describe('deletion', () => {
   });
 
   it('completes when the response is lost', async () => {
-    await startApp();
-    const { callFunction } = device.services.backend;
-    device.services.backend.callFunction = async (name, payload) => {
-      await callFunction(name, payload);
-      throw new Error(`The response of ${name} was lost`);
-    };
+    await scenario.startApp();
+    dropNextResponse(device);
 
     await deleteAccount();
 
@@ -205,7 +127,7 @@ describe('deletion', () => {
 
 describe('deletion on another device', () => {
   it('clears a running app, including its pending edits', async () => {
-    await startAppWithPendingTask();
+    await scenario.startAppWithPendingTask();
 
     await deleteOnAnotherDevice();
 
@@ -214,7 +136,7 @@ describe('deletion on another device', () => {
   });
 
   it('clears a closed app at its next start', async () => {
-    await startApp();
+    await scenario.startApp();
     await device.closeApp();
     await deleteOnAnotherDevice();
 
@@ -225,7 +147,7 @@ describe('deletion on another device', () => {
   });
 
   it('removes the retained queue when the Google account registers again', async () => {
-    await startAppWithPendingTask();
+    await scenario.startAppWithPendingTask();
     await signOut();
     await deleteOnAnotherDevice();
 
@@ -233,28 +155,5 @@ describe('deletion on another device', () => {
     await findProfileSetup();
 
     await waitForStorageWithout(device, user.userId);
-  });
-});
-
-describe('disabled account', () => {
-  const DISABLED_NOTICE = 'This account was disabled for breaking the Community rules.';
-
-  it('is signed out with an explanation', async () => {
-    await startApp();
-    const { revision } = await readDocument(`users/${user.userId}`);
-
-    await writeDocument(`users/${user.userId}`, { disabledAt: Date.now(), revision: revision + 1 });
-
-    expect(await screen.findByText(DISABLED_NOTICE)).toBeOnTheScreen();
-  });
-
-  it('is given the explanation at sign-in', async () => {
-    device.startApp();
-    await findSignInButton();
-    device.services.auth.signInWithGoogle = () => Promise.reject({ code: 'auth/user-disabled' });
-
-    await pressButton('Continue with Google');
-
-    expect(await screen.findByText(DISABLED_NOTICE)).toBeOnTheScreen();
   });
 });
