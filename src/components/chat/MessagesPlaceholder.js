@@ -1,9 +1,8 @@
 import { StyleSheet, View } from 'react-native';
-import { useAsyncAction } from '../../hooks/useAsyncAction';
-import { useIsOffline, useSyncActions } from '../../hooks/useSync';
-import { Button } from '../../ui/Button';
+import { useIsOffline } from '../../hooks/useSync';
 import { Skeleton } from '../../ui/Skeleton';
 import { SPACING } from '../../ui/theme';
+import { ReconnectButton } from '../sync/ReconnectButton';
 import { ConversationNotice } from './ConversationNotice';
 
 const SKELETON_BUBBLES = [
@@ -15,16 +14,14 @@ const SKELETON_BUBBLES = [
 
 /** The loading and error states of a conversation that has no messages on the device. */
 export function MessagesPlaceholder() {
-  const isOffline = useIsOffline();
-  const { isBusy, runAction } = useAsyncAction(useSyncActions().retryConnection);
-  if (isOffline) {
+  if (useIsOffline()) {
     return (
       <ConversationNotice
         illustration="sleeping"
         title="Couldn't load messages"
         message="They'll appear as soon as you're connected."
       >
-        <Button label="Retry" variant="soft" isBusy={isBusy} onPress={runAction} />
+        <ReconnectButton />
       </ConversationNotice>
     );
   }

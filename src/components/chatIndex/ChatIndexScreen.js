@@ -6,10 +6,10 @@ import { useIsLoaded } from '../../hooks/useSync';
 import { EmptyState } from '../../ui/EmptyState';
 import { Screen } from '../../ui/Screen';
 import { SectionList } from '../../ui/SectionList';
-import { SkeletonRows } from '../../ui/SkeletonRows';
 import { TextButton } from '../../ui/TextButton';
 import { SPACING } from '../../ui/theme';
 import { TabHeader } from '../common/TabHeader';
+import { RowsPlaceholder } from '../sync/RowsPlaceholder';
 import { SyncBanners } from '../sync/SyncBanners';
 import { ConversationRow } from './ConversationRow';
 import { FindPartnerCard } from './FindPartnerCard';
@@ -29,7 +29,11 @@ function EnterCodeButton() {
 
 function NoPartnersContent({ isCompact }) {
   const isLoaded = useIsLoaded('matches');
-  if (!isLoaded) return <SkeletonRows style={styles.skeleton} />;
+  if (!isLoaded) {
+    return (
+      <RowsPlaceholder errorTitle="Couldn't load your chats" skeletonStyle={styles.skeleton} />
+    );
+  }
   return (
     <EmptyState
       isCompact={isCompact}

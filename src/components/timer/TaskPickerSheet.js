@@ -9,8 +9,8 @@ import { FieldError } from '../../ui/FieldError';
 import { SearchField } from '../../ui/SearchField';
 import { SectionList } from '../../ui/SectionList';
 import { Sheet } from '../../ui/Sheet';
-import { SkeletonRows } from '../../ui/SkeletonRows';
 import { getPlanningDetails } from '../../utils/tasks/taskDetails';
+import { RowsPlaceholder } from '../sync/RowsPlaceholder';
 import { PickerRow } from './PickerRow';
 
 function NewTaskRow({ quickAdd: { parsed, error, submitTask }, list }) {
@@ -34,7 +34,7 @@ function NewTaskRow({ quickAdd: { parsed, error, submitTask }, list }) {
 }
 
 function NoTasksContent() {
-  if (!useIsLoaded('tasks')) return <SkeletonRows />;
+  if (!useIsLoaded('tasks')) return <RowsPlaceholder errorTitle="Couldn't load your tasks" />;
   return (
     <EmptyState isCompact title="No open tasks" message="Type one above and start right away." />
   );
