@@ -1,11 +1,11 @@
 import { useState } from 'react';
-import { pickAvatar } from '../services/avatarPicker';
+import { getServices } from '../stores/runtime';
 import { useAsyncAction } from './useAsyncAction';
 
 export function useAvatarPicker(onPick) {
   const [isDenied, setIsDenied] = useState(false);
   const { runAction, error } = useAsyncAction(async () => {
-    const { status, avatarUrl } = await pickAvatar();
+    const { status, avatarUrl } = await getServices().pickAvatar();
     setIsDenied(status === 'denied');
     if (status === 'picked') onPick(avatarUrl);
   });

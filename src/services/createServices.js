@@ -7,6 +7,7 @@ import { getFunctions } from 'firebase/functions';
 import { Appearance } from 'react-native';
 import { getAppConfig } from '../config/appConfig';
 import { createAuthService } from './authService';
+import { pickAvatar } from './avatarPicker';
 import { createBackend } from './backend';
 import { fileService } from './files';
 import { requestGoogleIdToken } from './googleSignIn';
@@ -23,6 +24,7 @@ export function createServices() {
     DateTimePicker,
     files: fileService,
     network: createNetworkService(),
+    pickAvatar,
     push: createPushService({ storage: AsyncStorage }),
     setColorScheme: Appearance.setColorScheme,
     storage: AsyncStorage,

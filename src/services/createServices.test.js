@@ -25,6 +25,7 @@ it.each([
   'DateTimePicker',
   'files',
   'network',
+  'pickAvatar',
   'push',
   'setColorScheme',
   'storage',

@@ -8,6 +8,7 @@ import { connectToEmulators } from '../../dev/emulatorFirebase.mjs';
 import { createPushFake } from '../../dev/push-fake';
 import { createFakeIdToken } from '../../dev/testAccounts.mjs';
 import { createAuthService } from '../../src/services/authService';
+import { pickAvatar } from '../../src/services/avatarPicker';
 import { createBackend } from '../../src/services/backend';
 import { createMemoryStorage } from './memoryStorage';
 import { findHeading } from './screenQueries';
@@ -63,6 +64,7 @@ export function createTestDevice(googleAccount) {
       backend: createBackend(firebase),
       storage: device.storage,
       push: device.push,
+      pickAvatar,
       setColorScheme: jest.fn(),
       DateTimePicker: FakeDateTimePicker,
       network: {
