@@ -10,5 +10,9 @@ export function useForm({ initialValues, schema, onSubmit }) {
     validate: validateValues,
     validateOnChange: false,
   });
-  return { ...form, errors: form.submitCount > 0 ? validateValues(form.values) : {} };
+  return {
+    ...form,
+    errors: form.submitCount > 0 ? validateValues(form.values) : {},
+    areValuesValid: () => schema.isValidSync(form.values),
+  };
 }

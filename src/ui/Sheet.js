@@ -12,6 +12,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { scheduleOnRN } from 'react-native-worklets';
 import { Text } from './Text';
 import { createThemedStyles, MOTION_DURATION_MS, RADIUS, SPACING } from './theme';
+import { SheetToastHost } from './ToastHost';
 import { MAX_CHROME_FONT_SCALE } from './typography';
 import { useBottomPadding } from './useBottomPadding';
 import { useSheetPresentation } from './useSheetPresentation';
@@ -21,10 +22,19 @@ const DISMISS_DISTANCE = 80;
 
 /**
  * A bottom sheet that is open while mounted; mount one at a time. The backdrop, a downward drag and
- * Android's back button call `onClose`. With `isFullHeight` `children` must do their own scrolling.
- * `initialFocusRef` is the input to focus once the sheet has opened; use it instead of `autoFocus`.
+ * Android's back button call `onClose`, unless `confirmDismissal` returns false. With `isFullHeight`
+ * `children` must do their own scrolling. `initialFocusRef` is the input to focus once the sheet has
+ * opened; use it instead of `autoFocus`.
  */
-export function Sheet({ title, subtitle, isFullHeight, initialFocusRef, onClose, children }) {
+export function Sheet({
+  title,
+  subtitle,
+  isFullHeight,
+  initialFocusRef,
+  confirmDismissal = () => true,
+  onClose,
+  children,
+}) {
   const styles = useStyles();
   const isPresented = useSheetPresentation(initialFocusRef);
   const windowHeight = useWindowDimensions().height;
@@ -37,6 +47,10 @@ export function Sheet({ title, subtitle, isFullHeight, initialFocusRef, onClose,
   }, [isPresented, offsetY]);
 
   function dismissSheet() {
+    if (!confirmDismissal()) {
+      offsetY.set(withTiming(0, SLIDE_TIMING));
+      return;
+    }
     // A second dismissal or an unmount cancels the animation, which also runs its callback.
     offsetY.set(
       withTiming(windowHeight, SLIDE_TIMING, (isFinished) => {
@@ -113,6 +127,7 @@ export function Sheet({ title, subtitle, isFullHeight, initialFocusRef, onClose,
             )}
           </Animated.View>
         </KeyboardAvoidingView>
+        <SheetToastHost />
       </GestureHandlerRootView>
     </Modal>
   );

@@ -1,17 +1,19 @@
 import { AccessibilityInfo } from 'react-native';
-import Toast from 'react-native-toast-message';
+import { create } from 'zustand';
+
+const DURATION_MS = 4000;
+const DURATION_WITH_ACTION_MS = 6000;
+
+/** `toast` is `{message, action, expiresAt}`, or null. */
+export const useToastStore = create(() => ({ toast: null }));
 
 /** `action` is an optional `{label, onPress}`, such as Undo. */
 export function showToast(message, action) {
-  Toast.show({
-    type: 'message',
-    text1: message,
-    props: { action },
-    visibilityTime: action ? 6000 : 4000,
-  });
+  const expiresAt = Date.now() + (action ? DURATION_WITH_ACTION_MS : DURATION_MS);
+  useToastStore.setState({ toast: { message, action, expiresAt } });
   AccessibilityInfo.announceForAccessibility(message);
 }
 
 export function hideToast() {
-  Toast.hide();
+  useToastStore.setState({ toast: null });
 }

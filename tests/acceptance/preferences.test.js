@@ -35,6 +35,16 @@ describe('daily goal', () => {
     expect(await findButton(name, { disabled: true })).toBeOnTheScreen();
   });
 
+  it('saves a typed goal when its sheet is dismissed', async () => {
+    await startAppOnTab(user, 'Profile');
+    await pressButton('Daily goal, 3');
+    await enterText('Tasks a day', '12');
+
+    await pressButton('Dismiss');
+
+    expect(await findButton('Daily goal, 12')).toBeOnTheScreen();
+  });
+
   it('refuses a typed goal of 51', async () => {
     await startAppOnTab(user, 'Profile');
     await pressButton('Daily goal, 3');

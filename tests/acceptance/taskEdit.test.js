@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import { startAppInList } from '../support/listScenario';
-import { findButton, findHeading, findTask } from '../support/screenQueries';
+import { findButton, findHeading, findTask, waitForTextRemoval } from '../support/screenQueries';
 import { waitForServerDocument } from '../support/serverQueries';
 import { enterText, openList, openTask, pressButton, pressControl } from '../support/userActions';
 
@@ -105,6 +105,36 @@ it('names the range of an estimate', async () => {
   await pressButton('Done');
 
   expect(await screen.findByText('Enter whole minutes from 1 to 600')).toBeOnTheScreen();
+});
+
+describe('dismissing the estimate sheet', () => {
+  async function dismissWithText(text) {
+    await pressButton('Estimate, None');
+    await enterText('Estimated minutes', text);
+    await pressButton('Dismiss');
+  }
+
+  it('keeps a valid number', async () => {
+    await dismissWithText('35');
+
+    expect(await findButton('Estimate, 35 min')).toBeOnTheScreen();
+  });
+
+  it('shows the error of an invalid number', async () => {
+    await dismissWithText('601');
+
+    expect(await screen.findByText('Enter whole minutes from 1 to 600')).toBeOnTheScreen();
+  });
+
+  it('discards an invalid number on the second attempt', async () => {
+    await dismissWithText('601');
+    await screen.findByText('Enter whole minutes from 1 to 600');
+
+    await pressButton('Dismiss');
+
+    await waitForTextRemoval('How long will it take?');
+    expect(await findButton('Estimate, None')).toBeOnTheScreen();
+  });
 });
 
 it('asks before closing a changed form', async () => {

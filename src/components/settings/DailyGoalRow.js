@@ -8,9 +8,9 @@ import { useForm } from '../../hooks/useForm';
 import { useProfile, useProfileActions } from '../../hooks/useProfile';
 import { Button } from '../../ui/Button';
 import { Row } from '../../ui/Row';
-import { Sheet } from '../../ui/Sheet';
 import { Stepper } from '../../ui/Stepper';
 import { TextField } from '../../ui/TextField';
+import { FormSheet } from '../common/FormSheet';
 
 function DailyGoalSheet({ dailyGoal, onClose }) {
   const { updateProfile } = useProfileActions();
@@ -27,7 +27,8 @@ function DailyGoalSheet({ dailyGoal, onClose }) {
   }
 
   return (
-    <Sheet
+    <FormSheet
+      form={form}
       title="Daily goal"
       subtitle="It fills your daily ring. One task a day is enough to keep your streak."
       initialFocusRef={inputRef}
@@ -44,7 +45,7 @@ function DailyGoalSheet({ dailyGoal, onClose }) {
         onSubmitEditing={form.submitForm}
       />
       <Button label="Save" isBusy={form.isSubmitting} onPress={form.submitForm} />
-    </Sheet>
+    </FormSheet>
   );
 }
 

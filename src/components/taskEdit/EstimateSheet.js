@@ -4,8 +4,8 @@ import { Button } from '../../ui/Button';
 import { ButtonRow } from '../../ui/ButtonRow';
 import { Chip } from '../../ui/Chip';
 import { ChipGroup } from '../../ui/ChipGroup';
-import { Sheet } from '../../ui/Sheet';
 import { TextField } from '../../ui/TextField';
+import { FormSheet } from '../common/FormSheet';
 
 const PRESET_MINUTES = [5, 10, 15, 25, 45, 60, 90];
 
@@ -16,13 +16,13 @@ export function EstimateSheet({ estimateMin, onSelect, onClose }) {
   }
 
   const form = useForm({
-    initialValues: { estimateMin: String(estimateMin ?? '') },
+    initialValues: { estimateMin: estimateMin && String(estimateMin) },
     schema: taskChangesSchema,
     onSubmit: (values) => selectEstimate(taskChangesSchema.cast(values).estimateMin),
   });
 
   return (
-    <Sheet title="How long will it take?" onClose={onClose}>
+    <FormSheet form={form} title="How long will it take?" onClose={onClose}>
       <ChipGroup>
         {PRESET_MINUTES.map((minutes) => (
           <Chip
@@ -36,15 +36,15 @@ export function EstimateSheet({ estimateMin, onSelect, onClose }) {
       <TextField
         label="Estimated minutes"
         inputMode="numeric"
-        value={form.values.estimateMin}
+        value={form.values.estimateMin ?? ''}
         error={form.errors.estimateMin}
-        onChangeText={(text) => form.setFieldValue('estimateMin', text)}
+        onChangeText={(text) => form.setFieldValue('estimateMin', text || null)}
         onSubmitEditing={form.submitForm}
       />
       <ButtonRow>
         <Button label="No estimate" variant="outline" onPress={() => selectEstimate(null)} />
         <Button label="Done" onPress={form.submitForm} />
       </ButtonRow>
-    </Sheet>
+    </FormSheet>
   );
 }
