@@ -1,15 +1,24 @@
 import { useEffect, useRef } from 'react';
 import { playSuccessHaptic } from '../services/haptics';
 import { useDocumentStore } from '../stores/documentStore';
+import {
+  clearPredictedDoneCounts,
+  selectDoneCount,
+  selectPredictedDoneCounts,
+} from '../stores/predictedDoneCounts';
+import { selectIsOffline, useSyncStatusStore } from '../stores/syncStatusStore';
 import { useCalendar } from './useCalendar';
 import { useProfile } from './useProfile';
 import { useIsLoaded } from './useSync';
 
-/** Returns today's progress as the server has counted it. */
+// The dailyStats snapshot can arrive after the response that empties the queue.
+const SNAPSHOT_DELAY_MS = 3000;
+
+/** Returns today's progress, including unsynced completions. */
 export function useDailyGoal() {
   const { today } = useCalendar();
   const { dailyGoal } = useProfile();
-  const doneCount = useDocumentStore((state) => state.dailyStats[today]?.doneCount ?? 0);
+  const doneCount = useDocumentStore((state) => selectDoneCount(state, today));
   return { doneCount, dailyGoal };
 }
 
@@ -25,4 +34,17 @@ export function useDailyGoalHaptic() {
     if (wasBelowGoal && doneCount >= dailyGoal) playSuccessHaptic();
     if (isLoaded) previousDoneCount.current = doneCount;
   }, [doneCount, dailyGoal, isLoaded]);
+}
+
+/** Replaces the predicted counts with the server's once every edit has synced. */
+export function useDoneCountReconciliation() {
+  const predictedCounts = useDocumentStore(selectPredictedDoneCounts);
+  const isSynced = useSyncStatusStore(
+    (status) => status.pendingCount === 0 && !selectIsOffline(status),
+  );
+  useEffect(() => {
+    if (!predictedCounts || !isSynced) return undefined;
+    const timeoutId = setTimeout(clearPredictedDoneCounts, SNAPSHOT_DELAY_MS);
+    return () => clearTimeout(timeoutId);
+  }, [predictedCounts, isSynced]);
 }

@@ -1,7 +1,14 @@
 import { getLocalDate } from '@focus-buddy-do/functions/domain/timezones';
 import { useIsFocused } from '@react-navigation/native';
+import { useDocumentStore } from '../stores/documentStore';
+import { selectPredictedDoneCounts } from '../stores/predictedDoneCounts';
 import { useTaskStore } from '../stores/taskStore';
-import { getCompletionPoints, getStreakDays, getWeekDays } from '../utils/statistics';
+import {
+  getCompletionPoints,
+  getStreakDays,
+  getWeekDays,
+  mergeDoneCounts,
+} from '../utils/statistics';
 import { useCalendar } from './useCalendar';
 import { useProfile } from './useProfile';
 import { useCollection } from './useSync';
@@ -15,9 +22,12 @@ function countDueTasks(tasksById, date) {
 export function useStatistics() {
   const { today, weekStartsOn } = useCalendar();
   const { createdAt, timezone, dailyGoal } = useProfile();
-  const statsByDate = useCollection('dailyStats');
-  // The count is a pass over every task, which an edit on another screen must not pay for.
+  // An edit on another screen must not pay for rendering the charts or for a pass over every task.
   const isFocused = useIsFocused();
+  const predictedCounts = useDocumentStore((state) =>
+    isFocused ? selectPredictedDoneCounts(state) : undefined,
+  );
+  const statsByDate = mergeDoneCounts(useCollection('dailyStats'), predictedCounts);
   const dueTodayCount = useTaskStore(({ tasksById }) =>
     isFocused ? countDueTasks(tasksById, today) : (statsByDate[today]?.dueCount ?? 0),
   );

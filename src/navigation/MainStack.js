@@ -16,6 +16,7 @@ import { AboutScreen } from '../components/settings/AboutScreen';
 import { BlockedUsersScreen } from '../components/settings/BlockedUsersScreen';
 import { NotificationEffects } from '../components/settings/NotificationEffects';
 import { BlocksHistoryScreen } from '../components/stats/BlocksHistoryScreen';
+import { DailyGoalEffects } from '../components/stats/DailyGoalEffects';
 import { TaskEditScreen } from '../components/taskEdit/TaskEditScreen';
 import { FocusScreen } from '../components/timer/FocusScreen';
 import { TimerEffects } from '../components/timer/TimerEffects';
@@ -71,6 +72,7 @@ export function MainStack() {
         </Stack.Group>
       </Stack.Navigator>
       {/* These run for as long as the user is signed in, whichever screen is open. */}
+      <DailyGoalEffects />
       <InviteEvents />
       <NotificationEffects />
       <OutboxSender />

@@ -8,6 +8,7 @@ import { createId } from '../services/ids';
 import { showToast } from '../utils/toasts';
 import { useCalendarStore } from './calendarStore';
 import { recordListUse } from './defaultList';
+import { predictCompletion, predictReopening } from './predictedDoneCounts';
 import { enqueueEdit, getSyncEngine } from './runtime';
 import { getTask, holdTaskPosition } from './taskStore';
 
@@ -37,10 +38,13 @@ async function completeTask(taskId) {
   }
   playLightHaptic();
   holdTaskPosition(taskId);
+  predictCompletion(today);
   await getSyncEngine().enqueueEdits([edit]);
 }
 
 function reopenTask(taskId) {
+  const task = getTask(taskId);
+  if (task?.done) predictReopening(task);
   return enqueueEdit('updateTask', taskId, { done: false });
 }
 

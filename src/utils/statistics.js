@@ -18,6 +18,15 @@ function listRecentDates(today, dayCount) {
   return listDates(addCalendarDays(today, 1 - dayCount), dayCount);
 }
 
+/** Returns `statsByDate` with the counts of `doneCountsByDate`, whose dates all had a completion. */
+export function mergeDoneCounts(statsByDate, doneCountsByDate = {}) {
+  const mergedStats = { ...statsByDate };
+  for (const [date, doneCount] of Object.entries(doneCountsByDate)) {
+    mergedStats[date] = { ...statsByDate[date], doneCount, countsForStreak: true };
+  }
+  return mergedStats;
+}
+
 /** Returns a ratio in [0, 1]. */
 export function getCompletionRate({ doneCount, dueCount, dailyGoal }) {
   return Math.min(1, doneCount / Math.max(dailyGoal, dueCount));

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { useCalendar } from '../../hooks/useCalendar';
-import { useDailyGoal, useDailyGoalHaptic } from '../../hooks/useDailyGoal';
+import { useDailyGoal } from '../../hooks/useDailyGoal';
 import { useIsNarrowScreen } from '../../ui/breakpoints';
 import { Card } from '../../ui/Card';
 import { ProgressRing } from '../../ui/ProgressRing';
@@ -21,7 +21,6 @@ function getGoalText(doneCount, dailyGoal) {
 }
 
 export function DailyGoalCard() {
-  useDailyGoalHaptic();
   const navigation = useNavigation();
   const isNarrow = useIsNarrowScreen();
   const calendar = useCalendar();

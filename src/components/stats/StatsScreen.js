@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { useProfile } from '../../hooks/useProfile';
 import { useStatistics } from '../../hooks/useStatistics';
+import { useStreak } from '../../hooks/useStreak';
 import { useIsLoaded } from '../../hooks/useSync';
 import { Row } from '../../ui/Row';
 import { RowGroup } from '../../ui/RowGroup';
@@ -16,7 +17,8 @@ import { StatTile } from './StatTile';
 import { StreakCard } from './StreakCard';
 
 function StatsContent({ navigation }) {
-  const { blocksBalance, blocksEarnedTotal, focusSecTotal, lastStreakDate } = useProfile();
+  const { blocksBalance, blocksEarnedTotal, focusSecTotal } = useProfile();
+  const { lastStreakDate } = useStreak();
   const { streakDays, weekDays, completionPoints } = useStatistics();
   const weekDoneCount = weekDays.reduce((sum, { doneCount }) => sum + doneCount, 0);
 

@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 import { useCalendar } from '../../hooks/useCalendar';
-import { useCurrentStreak, useProfile } from '../../hooks/useProfile';
+import { useStreak } from '../../hooks/useStreak';
 import { useIsNarrowScreen } from '../../ui/breakpoints';
 import { Card } from '../../ui/Card';
 import { Icon } from '../../ui/Icon';
@@ -38,8 +38,7 @@ function StreakDay({ date, countsForStreak }) {
 export function StreakCard({ days }) {
   const styles = useStyles();
   const isNarrowScreen = useIsNarrowScreen();
-  const currentStreak = useCurrentStreak();
-  const { bestStreak } = useProfile();
+  const { currentStreak, bestStreak } = useStreak();
   const streakText = formatCount(currentStreak, 'day');
 
   return (

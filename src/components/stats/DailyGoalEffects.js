@@ -1,0 +1,7 @@
+import { useDailyGoalHaptic, useDoneCountReconciliation } from '../../hooks/useDailyGoal';
+
+export function DailyGoalEffects() {
+  useDailyGoalHaptic();
+  useDoneCountReconciliation();
+  return null;
+}
