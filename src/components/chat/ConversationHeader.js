@@ -33,6 +33,6 @@ export function ConversationHeader({ match, partner }) {
 
 const styles = StyleSheet.create({
   header: { minHeight: 54, flexDirection: 'row', alignItems: 'center', paddingHorizontal: 10 },
-  titles: { flex: 1, alignItems: 'flex-start', marginLeft: 10, marginRight: SPACING.xs },
+  titles: { flex: 1, alignItems: 'flex-start', margin: SPACING.xs, marginLeft: 10 },
   name: { maxWidth: '100%' },
 });

@@ -7,7 +7,7 @@ import { useMessageHistory } from '../../hooks/useMessageHistory';
 import { useOutboxMessages } from '../../hooks/useOutbox';
 import { useReadPosition } from '../../hooks/useReadPosition';
 import { useUserId } from '../../hooks/useSession';
-import { SPACING } from '../../ui/theme';
+import { RADIUS, SPACING } from '../../ui/theme';
 import { buildMessageRows, findFirstUnreadId } from '../../utils/chat/messageRows';
 import { EmptyConversation } from './EmptyConversation';
 import { JumpToLatestButton } from './JumpToLatestButton';
@@ -62,7 +62,7 @@ export function MessageList({ match, partner }) {
     return <EmptyConversation match={match} partner={partner} />;
   }
   return (
-    <View style={styles.container}>
+    <View style={[styles.container, match.state === 'active' && styles.underTimerPanel]}>
       <FlashList
         {...listProps}
         role="list"
@@ -88,5 +88,11 @@ export function MessageList({ match, partner }) {
 
 const styles = StyleSheet.create({
   container: { flex: 1 },
-  content: { paddingHorizontal: SPACING.gutter, paddingBottom: SPACING.xs },
+  // Rows scroll behind the panel's rounded corners instead of being clipped below them.
+  underTimerPanel: { marginTop: -RADIUS.hero },
+  content: {
+    paddingTop: RADIUS.hero,
+    paddingHorizontal: SPACING.gutter,
+    paddingBottom: SPACING.xs,
+  },
 });

@@ -72,8 +72,9 @@ export function AcceptInviteStep({ linkedCode }) {
           autoCapitalize="characters"
           autoComplete="off"
           autoCorrect={false}
-          enterKeyHint="done"
+          enterKeyHint="go"
           onChangeText={(text) => form.setFieldValue('codeText', reduceToInviteCode(text))}
+          onSubmitEditing={isOffline ? undefined : form.submitForm}
           style={styles.input}
         />
       </View>

@@ -26,7 +26,7 @@ export function CreateInviteStep({ onCreated }) {
   const { runAction, isBusy, error } = useAsyncAction(async () => {
     onCreated(await createInvite(selectedTopic));
   });
-  if (isAtMatchLimit) return <MatchLimitStep />;
+  if (isAtMatchLimit) return <MatchLimitStep screenTitle="Invite a friend" />;
 
   const footer = (
     <>

@@ -2,23 +2,11 @@ import { formatInviteCode } from '@focus-buddy-do/functions/domain/invites';
 import { getTopicLabel } from '@focus-buddy-do/functions/domain/matches';
 import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
 import { StyleSheet } from 'react-native';
-import { useServerTime } from '../../hooks/useServerTime';
 import { Card } from '../../ui/Card';
 import { Text } from '../../ui/Text';
 import { SPACING } from '../../ui/theme';
 
-function ExpiryText({ expiresAt }) {
-  const nowMs = useServerTime();
-  return (
-    <Text variant="callout" color="onHeroMuted" align="center">
-      {nowMs < expiresAt
-        ? `Works once · expires in ${formatDistanceStrict(expiresAt, nowMs)}`
-        : 'This code has expired'}
-    </Text>
-  );
-}
-
-export function InviteCodeCard({ invite: { inviteCode, topic, expiresAt } }) {
+export function InviteCodeCard({ invite: { inviteCode, topic, expiresAt }, nowMs }) {
   return (
     <Card variant="hero" style={styles.card}>
       <Text variant="label" color="onHeroMuted" align="center">
@@ -36,7 +24,9 @@ export function InviteCodeCard({ invite: { inviteCode, topic, expiresAt } }) {
       >
         {formatInviteCode(inviteCode)}
       </Text>
-      <ExpiryText expiresAt={expiresAt} />
+      <Text variant="callout" color="onHeroMuted" align="center">
+        Works once · expires in {formatDistanceStrict(expiresAt, nowMs)}
+      </Text>
     </Card>
   );
 }

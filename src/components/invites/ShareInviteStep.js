@@ -2,10 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useInviteActions, useInviteMatch } from '../../hooks/useInvites';
+import { useServerTime } from '../../hooks/useServerTime';
 import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
 import { SPACING } from '../../ui/theme';
 import { MatchingLayout } from '../matching/MatchingLayout';
+import { NoticeStep } from '../matching/NoticeStep';
 import { PartnerCard } from '../matching/PartnerCard';
 import { StepTitle } from '../matching/StepTitle';
 import { InviteCodeCard } from './InviteCodeCard';
@@ -25,11 +27,25 @@ function FriendJoinedStep({ match }) {
   );
 }
 
+function InviteExpiredStep({ onCreateAnother }) {
+  return (
+    <NoticeStep
+      screenTitle="Invite a friend"
+      title="Your invite has expired"
+      message="Create a new code and send it to your friend."
+    >
+      <Button label="New code" onPress={onCreateAnother} />
+    </NoticeStep>
+  );
+}
+
 export function ShareInviteStep({ invite, onCreateAnother }) {
   const match = useInviteMatch(invite.inviteCode);
+  const nowMs = useServerTime({ isTicking: !match });
   const { shareInvite } = useInviteActions();
   const { runAction, error } = useAsyncAction(() => shareInvite(invite.inviteCode));
   if (match) return <FriendJoinedStep match={match} />;
+  if (nowMs >= invite.expiresAt) return <InviteExpiredStep onCreateAnother={onCreateAnother} />;
 
   const footer = (
     <>
@@ -48,7 +64,7 @@ export function ShareInviteStep({ invite, onCreateAnother }) {
         title="Your invite is ready"
         message="We'll tell you when they join."
       >
-        <InviteCodeCard invite={invite} />
+        <InviteCodeCard invite={invite} nowMs={nowMs} />
       </EmptyState>
     </MatchingLayout>
   );

@@ -3,10 +3,11 @@ import { useNavigation } from '@react-navigation/native';
 import { Button } from '../../ui/Button';
 import { NoticeStep } from './NoticeStep';
 
-export function MatchLimitStep() {
+export function MatchLimitStep({ screenTitle }) {
   const navigation = useNavigation();
   return (
     <NoticeStep
+      screenTitle={screenTitle}
       illustration="buddies"
       title={`You already have ${MAX_ACTIVE_MATCH_COUNT} buddies`}
       message="That's the most at one time. To make room, open a conversation and choose Unmatch in its menu."

@@ -4,6 +4,7 @@ import { useKeyboardState } from 'react-native-keyboard-controller';
 import { usePartner } from '../../hooks/usePartner';
 import { usePartnerTimer } from '../../hooks/usePartnerTimer';
 import { useTimerControls } from '../../hooks/useTimerControls';
+import { useIsLargeText } from '../../ui/breakpoints';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { Icon } from '../../ui/Icon';
@@ -41,17 +42,19 @@ function PrivateSessionNote({ partner, onStartShared }) {
 export const TimerPanel = memo(function TimerPanel({ matchId }) {
   const styles = useStyles();
   const isCompact = useIsCompact();
+  const isLargeText = useIsLargeText();
   const partner = usePartner(matchId);
   const partnerTimer = usePartnerTimer(matchId);
   const controls = useTimerControls({ matchId });
   const { session, timer, title, startAction, pauseAction, stopAction } = controls;
   const actions = session ? [pauseAction, stopAction] : [startAction];
+  const ownTitle = isLargeText && timer.state === 'ready' ? 'Pick a task' : title;
   if (!partner) return null;
 
   return (
     <Card variant="hero" style={[styles.panel, isCompact && styles.compactPanel]}>
       <View style={styles.row}>
-        <MemberTimer name="You" timer={timer} title={title} isCompact={isCompact} />
+        <MemberTimer name="You" timer={timer} title={ownTitle} isCompact={isCompact} />
         {!isCompact && <View style={styles.divider} />}
         <MemberTimer
           name={partner.firstName}
@@ -86,7 +89,7 @@ export const TimerPanel = memo(function TimerPanel({ matchId }) {
 });
 
 const useStyles = createThemedStyles((colors) => ({
-  panel: { gap: 10, marginHorizontal: SPACING.md, marginTop: 2, marginBottom: SPACING.xs },
+  panel: { gap: 10, marginHorizontal: SPACING.md, marginTop: 2, zIndex: 1 },
   compactPanel: {
     padding: SPACING.xs,
     paddingLeft: SPACING.md,

@@ -9,17 +9,18 @@ import { BuildSection } from './BuildSection';
 import { MarketSection } from './MarketSection';
 import { MyWallSection } from './MyWallSection';
 import { WallPlaceholder } from './WallPlaceholder';
+import { BuildSkeleton, MarketSkeleton, MyWallSkeleton } from './WallSkeletons';
 
 const SECTIONS = [
-  { value: 'market', label: 'Market', Section: MarketSection },
-  { value: 'build', label: 'Build', Section: BuildSection },
-  { value: 'myWall', label: 'My Wall', Section: MyWallSection },
+  { value: 'market', label: 'Market', Section: MarketSection, SectionSkeleton: MarketSkeleton },
+  { value: 'build', label: 'Build', Section: BuildSection, SectionSkeleton: BuildSkeleton },
+  { value: 'myWall', label: 'My Wall', Section: MyWallSection, SectionSkeleton: MyWallSkeleton },
 ];
 
 export function WallScreen() {
   const loadState = useWallLoadState();
   const [sectionName, setSectionName] = useState('market');
-  const { Section } = SECTIONS.find(({ value }) => value === sectionName);
+  const { Section, SectionSkeleton } = SECTIONS.find(({ value }) => value === sectionName);
   return (
     <Screen header={<TabHeader title="Wall" />}>
       <SegmentedControl
@@ -31,7 +32,9 @@ export function WallScreen() {
       {loadState === 'loaded' ? (
         <Section onOpenSection={setSectionName} />
       ) : (
-        <WallPlaceholder loadState={loadState} isGrid={sectionName === 'market'} />
+        <WallPlaceholder loadState={loadState}>
+          <SectionSkeleton />
+        </WallPlaceholder>
       )}
     </Screen>
   );
