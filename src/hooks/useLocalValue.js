@@ -1,6 +1,6 @@
 import { useCallback } from 'react';
 import { useDocumentStore } from '../stores/documentStore';
-import { selectLocalValue, setLocalValue } from '../stores/localValues';
+import { DRAFT_KEY_PREFIX, selectLocalValue, setLocalValue } from '../stores/localValues';
 
 /** Like useState, for a per-account value that survives a restart. Undefined until it is set. */
 export function useLocalValue(key) {
@@ -11,6 +11,6 @@ export function useLocalValue(key) {
 
 /** Like useState(''), for unsent text that survives leaving the screen. */
 export function useDraft(draftKey) {
-  const [text = '', setValue] = useLocalValue(`draft/${draftKey}`);
+  const [text = '', setValue] = useLocalValue(DRAFT_KEY_PREFIX + draftKey);
   return [text, (newText) => setValue(newText === '' ? undefined : newText)];
 }

@@ -67,8 +67,9 @@ export async function closeAccountData() {
   useSyncStatusStore.setState(useSyncStatusStore.getInitialState());
 }
 
-export function removeStoredCache(userId) {
-  return removeValues(getServices().storage, getCachePrefix(userId));
+export function removeStoredCache(userId, keptLocalValueKeys = []) {
+  const keptNames = keptLocalValueKeys.map((key) => `localValues/${key}`);
+  return removeValues(getServices().storage, getCachePrefix(userId), keptNames);
 }
 
 export function removeStoredQueue(userId) {

@@ -2,6 +2,8 @@
 import { useDocumentStore } from './documentStore';
 import { cacheDocuments, getSyncEngine } from './runtime';
 
+export const DRAFT_KEY_PREFIX = 'draft/';
+
 export function selectLocalValue(state, key) {
   return state.localValues[key]?.value;
 }
@@ -14,4 +16,9 @@ export function getLocalValue(key) {
 export function setLocalValue(key, value) {
   if (value === undefined) getSyncEngine().updateCache('localValues', { removedIds: [key] });
   else cacheDocuments('localValues', [{ id: key, value }]);
+}
+
+export function listDraftKeys() {
+  const { localValues } = useDocumentStore.getState();
+  return Object.keys(localValues).filter((key) => key.startsWith(DRAFT_KEY_PREFIX));
 }

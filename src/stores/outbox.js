@@ -15,6 +15,8 @@ const drainingEngines = new WeakSet();
 
 const getOutbox = () => getLocalValue(OUTBOX_KEY) ?? [];
 
+export const hasUnsentMessages = () => getOutbox().some(({ status }) => status !== 'sent');
+
 function updateMessages(isTarget, fields) {
   const updateMessage = (message) => (isTarget(message) ? { ...message, ...fields } : message);
   setLocalValue(OUTBOX_KEY, getOutbox().map(updateMessage));

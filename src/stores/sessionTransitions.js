@@ -8,7 +8,7 @@ import {
   removeStoredQueue,
 } from './accountData';
 import { enqueuePushOperation } from './notificationStore';
-import { claimRetainedQueue, retainQueue } from './retainedQueues';
+import { claimRetainedInput, listUnsentTextKeys, retainInput } from './retainedInput';
 import { getServices } from './runtime';
 import { useSessionStore } from './sessionStore';
 import { useSyncStatusStore } from './syncStatusStore';
@@ -46,13 +46,16 @@ export async function openStoredAccount() {
 async function removeAccountFromDevice(account) {
   const signOutReason = useSessionStore.getState().signOutReason ?? 'expired';
   const { pendingCount } = useSyncStatusStore.getState();
+  // Drafts and unsent messages are removed only after a dialog has warned about it.
+  const isConfirmedByUser = signOutReason === 'requested' || signOutReason === 'deleted';
+  const keptKeys = isConfirmedByUser ? [] : listUnsentTextKeys();
   useSessionStore.setState({ account: null, signOutReason });
   hideToast();
   await closeAccountData();
   await enqueuePushOperation((push) => push.clearNotifications());
   if (signOutReason === 'deleted') await removeStoredQueue(account.userId);
-  else if (pendingCount > 0) await retainQueue(account);
-  await removeStoredCache(account.userId);
+  else if (pendingCount > 0 || keptKeys.length > 0) await retainInput(account);
+  await removeStoredCache(account.userId, keptKeys);
   await getServices().storage.removeItem(ACCOUNT_KEY);
 }
 
@@ -63,7 +66,7 @@ export async function switchAccount(account) {
   if (previousAccount?.userId !== account?.userId) {
     if (previousAccount) await removeAccountFromDevice(previousAccount);
     if (account) {
-      await claimRetainedQueue(account);
+      await claimRetainedInput(account);
       await getServices().storage.setItem(ACCOUNT_KEY, JSON.stringify(account));
       await openAccount(account);
     }

@@ -29,6 +29,7 @@ export async function readValues(storage, prefix) {
   return items.map(([key, text]) => ({ name: key.slice(prefix.length), data: parseValue(text) }));
 }
 
-export async function removeValues(storage, prefix) {
-  await storage.multiRemove(await listKeys(storage, prefix));
+export async function removeValues(storage, prefix, keptNames = []) {
+  const isRemoved = (key) => !keptNames.includes(key.slice(prefix.length));
+  await storage.multiRemove((await listKeys(storage, prefix)).filter(isRemoved));
 }
