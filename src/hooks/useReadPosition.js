@@ -5,22 +5,19 @@ import { reportReadPosition } from '../stores/readPosition';
 import { getLastSequenceNumber } from '../utils/chat/loadedMessages';
 import { useIsAppActive } from './useIsAppActive';
 import { useUserId } from './useSession';
-import { useIsOffline } from './useSync';
 
 /** Marks the loaded `messages` as read while the user can see the end of the conversation. */
 export function useReadPosition({ match, messages, isAtEnd }) {
   const userId = useUserId();
   const isFocused = useIsFocused();
   const isAppActive = useIsAppActive();
-  const isOffline = useIsOffline();
   const sequenceNumber = getLastSequenceNumber(messages);
   // An own message can arrive before its match update; the unread count excludes that case.
   const hasUnreadMessages =
     getUnreadCount(match, userId) > 0 && sequenceNumber > match.readSequenceNumbers[userId];
-  const shouldReport = hasUnreadMessages && isAtEnd && isFocused && isAppActive && !isOffline;
+  const shouldReport = hasUnreadMessages && isAtEnd && isFocused && isAppActive;
 
-  useEffect(
-    () => (shouldReport ? reportReadPosition(match.id, sequenceNumber) : undefined),
-    [shouldReport, match.id, sequenceNumber],
-  );
+  useEffect(() => {
+    if (shouldReport) reportReadPosition(match.id, sequenceNumber);
+  }, [shouldReport, match.id, sequenceNumber]);
 }

@@ -1,20 +1,19 @@
 import { createBackoff } from '../sync/backoff';
+import { getErrorCode } from '../utils/callableErrors';
 import { callFunction } from './runtime';
+import { getAccount } from './sessionStore';
 
-/** Marks messages up to `sequenceNumber` as read. Returns the function that stops its retries. */
+/** Marks messages up to `sequenceNumber` as read. A transport failure is retried until sign-out. */
 export function reportReadPosition(matchId, sequenceNumber) {
+  const account = getAccount();
   const backoff = createBackoff(sendRequest);
-  let isStopped = false;
 
   function sendRequest() {
-    callFunction('markConversationRead', { matchId, sequenceNumber }).catch(() => {
-      if (!isStopped) backoff.scheduleRetry();
+    if (getAccount() !== account) return;
+    callFunction('markConversationRead', { matchId, sequenceNumber }).catch((error) => {
+      if (getErrorCode(error) === undefined) backoff.scheduleRetry();
     });
   }
 
   sendRequest();
-  return () => {
-    isStopped = true;
-    backoff.resetBackoff();
-  };
 }

@@ -2,8 +2,9 @@ import { screen } from '@testing-library/react-native';
 import { findButton } from '../support/screenQueries';
 import { createTestConversation } from '../support/testConversation.mjs';
 import { startAppOnTab } from '../support/testDevice';
+import { setServiceReachable } from '../support/testNetwork';
 import { createTestUser } from '../support/testUsers.mjs';
-import { openTab } from '../support/userActions';
+import { openTab, pressButton } from '../support/userActions';
 
 async function openChatTabWithPartner() {
   const { user, partner, sendMessage } = await createTestConversation();
@@ -23,6 +24,19 @@ it('counts unread messages on the tab', async () => {
   await openChatTabWithPartner();
 
   expect(screen.getByRole('tab', { name: 'Chat, 2 unread' })).toBeOnTheScreen();
+});
+
+it('clears the count of messages that were read while the server was unreachable', async () => {
+  await openChatTabWithPartner();
+  setServiceReachable('functions', false);
+  await pressButton(/^Jonas Richter/);
+  await screen.findByLabelText('Jonas: Ready?');
+  await pressButton('Back');
+  await screen.findByRole('tab', { name: 'Chat, 2 unread' });
+
+  setServiceReachable('functions', true);
+
+  expect(await findButton(/^Jonas Richter, Ready\?, /)).toBeOnTheScreen();
 });
 
 it("lists a deleted partner's conversation as ended", async () => {
