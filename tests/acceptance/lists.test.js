@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { readDocument } from '../support/adminDatabase.mjs';
 import { findButton, findHeading, findTask } from '../support/screenQueries';
 import { startSignedInApp } from '../support/testDevice';
@@ -82,6 +82,18 @@ describe('an existing list', () => {
 
     expect(await screen.findByText('No lists yet — create your first')).toBeOnTheScreen();
   });
+
+  it.each(['longPress', 'accessibilityAction'])(
+    'opens its menu on %s in the index',
+    async (event) => {
+      fireEvent(await findButton('Home, 1 open of 2'), event);
+
+      await pressButton('Delete list');
+      await pressButton('Delete');
+
+      expect(await screen.findByText('No lists yet — create your first')).toBeOnTheScreen();
+    },
+  );
 
   it('remains when the deletion is cancelled', async () => {
     await chooseMenuItem('Delete list');

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { useListActions, useLists } from '../../hooks/useLists';
+import { useList, useListActions, useLists } from '../../hooks/useLists';
 import { useIsLoaded } from '../../hooks/useSync';
 import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
@@ -15,10 +15,9 @@ import { PlanningTiles } from '../planning/PlanningTiles';
 import { TimezoneOfferBanner } from '../profile/TimezoneOfferBanner';
 import { SyncBanners } from '../sync/SyncBanners';
 import { DailyGoalCard } from './DailyGoalCard';
+import { ListMenu } from './ListMenu';
 import { ListNameSheet } from './ListNameSheet';
 import { ListRow } from './ListRow';
-
-const renderList = (list) => <ListRow list={list} />;
 
 function NoListsContent({ onCreateList, onPlanToday, onImport }) {
   return (
@@ -59,6 +58,9 @@ export function ListIndexScreen({ navigation }) {
   const isEmpty = useIsLoaded('lists') && privateLists.length + sharedLists.length === 0;
   const [isCreating, setIsCreating] = useState(false);
   const startCreating = () => setIsCreating(true);
+  const [menuListId, setMenuListId] = useState(null);
+  const menuList = useList(menuListId);
+  const closeMenu = () => setMenuListId(null);
 
   async function saveList(name) {
     const listId = await createList(name);
@@ -80,11 +82,12 @@ export function ListIndexScreen({ navigation }) {
             { id: 'private', items: privateLists },
             { id: 'shared', title: 'Shared', items: sharedLists },
           ]}
-          renderItem={renderList}
+          renderItem={(list) => <ListRow list={list} onOpenMenu={setMenuListId} />}
           ListHeaderComponent={<IndexHeader onCreateList={startCreating} />}
           ListEmptyComponent={SkeletonRows}
         />
       )}
+      {menuList && <ListMenu list={menuList} onDelete={closeMenu} onClose={closeMenu} />}
       {isCreating && (
         <ListNameSheet
           title="New list"

@@ -12,6 +12,8 @@ import { createThemedStyles, RADIUS, SPACING } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
 import { formatNumber } from '../../utils/formatNumbers';
 
+const ACCESSIBILITY_ACTIONS = [{ name: 'options', label: 'List options' }];
+
 function PartnerBadge({ partner }) {
   const styles = useStyles();
   return (
@@ -24,7 +26,8 @@ function PartnerBadge({ partner }) {
   );
 }
 
-export const ListRow = memo(function ListRow({ list }) {
+/** A long press calls `onOpenMenu(listId)`. */
+export const ListRow = memo(function ListRow({ list, onOpenMenu }) {
   const styles = useStyles();
   const navigation = useNavigation();
   const partner = usePartner(list.matchId);
@@ -41,6 +44,9 @@ export const ListRow = memo(function ListRow({ list }) {
     <Touchable
       label={labelParts.filter(Boolean).join(', ')}
       onPress={() => navigation.navigate('ListDetail', { listId: list.id })}
+      onLongPress={() => onOpenMenu(list.id)}
+      accessibilityActions={ACCESSIBILITY_ACTIONS}
+      onAccessibilityAction={() => onOpenMenu(list.id)}
       style={styles.row}
     >
       {partner ? <Avatar person={partner} size={42} /> : <IconTile icon="listTodo" />}
