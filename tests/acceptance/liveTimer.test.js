@@ -208,6 +208,14 @@ describe("the user's timer", () => {
     expect(await findButton('Edit Fix the login form, You are focusing')).toBeOnTheScreen();
   });
 
+  it('stays visible in the conversation after unmatching', async () => {
+    await startTimer();
+
+    await jonas.callFunction('endMatch', { matchId });
+
+    expect(await findButton('Open Focus, Fix the login form')).toBeOnTheScreen();
+  });
+
   it('takes one line while the keyboard is open', async () => {
     setKeyboardVisible(true);
 

@@ -6,6 +6,7 @@ import { Screen } from '../../ui/Screen';
 import { ScreenHeader } from '../../ui/ScreenHeader';
 import { SPACING } from '../../ui/theme';
 import { OfflineStrip } from '../sync/OfflineStrip';
+import { TimerBar } from '../timer/TimerBar';
 import { TimerPanel } from '../timer/TimerPanel';
 import { ConversationHeader } from './ConversationHeader';
 import { MessageComposer } from './MessageComposer';
@@ -32,6 +33,7 @@ export function ConversationScreen({ navigation, route }) {
     <Screen key={matchId} header={<ConversationHeader match={match} partner={partner} />}>
       {isActive && <TimerPanel matchId={matchId} />}
       <MessageList match={match} partner={partner} />
+      {!isActive && <TimerBar />}
       <BottomBar style={styles.bottomBar}>
         <OfflineStrip />
         {isActive ? (
