@@ -1,7 +1,7 @@
 import { MAX_MESSAGE_LENGTH, messageTextSchema } from '@focus-buddy-do/functions/domain/messages';
 import { createObjectSchema } from '@focus-buddy-do/functions/domain/schemas';
 import { countCodePoints } from '@focus-buddy-do/functions/domain/text';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import { useMessageDraft } from '../../hooks/useMessageDraft';
 import { useOutboxActions } from '../../hooks/useOutbox';
 import { useIsOffline } from '../../hooks/useSync';
@@ -17,6 +17,9 @@ const MIN_LENGTH_FOR_COUNTER = MAX_MESSAGE_LENGTH - 200;
 const MAX_INPUT_HEIGHT = 124;
 // A longer placeholder would wrap on a small phone.
 const MAX_PLACEHOLDER_LENGTH = 20;
+
+// iOS measures an input that was cleared by its `value` with the previous text, so it would stay tall.
+const EMPTY_INPUT_PROPS = Platform.OS === 'ios' ? { numberOfLines: 1 } : {};
 
 const draftSchema = createObjectSchema({ text: messageTextSchema });
 
@@ -46,6 +49,7 @@ export function MessageComposer({ matchId, partner }) {
           value={draft}
           onChangeText={setDraft}
           style={styles.input}
+          {...(draft === '' && EMPTY_INPUT_PROPS)}
         />
         <View style={styles.sendColumn}>
           {length >= MIN_LENGTH_FOR_COUNTER && (
