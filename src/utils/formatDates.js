@@ -38,9 +38,12 @@ export function formatClockTime(time, { uses24HourClock }) {
   return format(time, uses24HourClock ? 'HH:mm' : 'h:mm a');
 }
 
-/** Returns a Date whose time of day is `timeOfDay` (HH:mm), on a day with no clock change. */
+/**
+ * Returns `timeOfDay` (HH:mm) on the next 1 January, a day with no clock change. Hermes applies the
+ * current standard offset to every date, so on a past date the native picker can show another hour.
+ */
 export function parseTimeOfDay(timeOfDay) {
-  return new Date(`2000-01-01T${timeOfDay}`);
+  return new Date(`${new Date().getFullYear() + 1}-01-01T${timeOfDay}`);
 }
 
 /** Inverse of parseTimeOfDay. */

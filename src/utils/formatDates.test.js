@@ -24,3 +24,7 @@ it.each([
 ])('formats a time for uses24HourClock %s', (uses24HourClock, expectedText) => {
   expect(formatClockTime(parseTimeOfDay('17:30'), { uses24HourClock })).toBe(expectedText);
 });
+
+it('parses a time of day on a future date, where no former UTC offset applies', () => {
+  expect(parseTimeOfDay('00:00').getTime()).toBeGreaterThan(Date.now());
+});
