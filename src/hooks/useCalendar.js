@@ -1,4 +1,7 @@
 import { useCalendarStore } from '../stores/calendarStore';
 
-/** Returns `{today, deviceToday, deviceTimezone, weekStartsOn, isDayBeforeMonth, uses24HourClock}`. */
+/**
+ * Returns `{today, timezone, deviceToday, deviceTimezone, weekStartsOn, isDayBeforeMonth,
+ * uses24HourClock}`. Unlike the profile's, this `timezone` is always one that the device supports.
+ */
 export const useCalendar = () => useCalendarStore();

@@ -8,7 +8,6 @@ import {
   selectDueTasks,
 } from '../utils/tasks/datedTasks';
 import { useCalendar } from './useCalendar';
-import { useProfile } from './useProfile';
 
 export const useMoveTasksToToday = () => moveTasksToToday;
 
@@ -22,8 +21,7 @@ export function useDatedTaskCounts() {
 
 /** Returns `{overdueTasks, todayTasks, doneTasks}` across all lists. */
 export function useTodayTasks() {
-  const { today } = useCalendar();
-  const { timezone } = useProfile();
+  const { today, timezone } = useCalendar();
   const { datedTasks, tasksByListId } = useTaskStore();
   return useMemo(
     () => ({

@@ -1,3 +1,4 @@
+import { isTimezone } from '@focus-buddy-do/functions/domain/timezones';
 import { getCalendars, getLocales } from 'expo-localization';
 
 function isDayBeforeMonth(languageTag) {
@@ -11,7 +12,8 @@ export function readDeviceLocale() {
   const [{ languageTag }] = getLocales();
   const [{ timeZone, uses24hourClock, firstWeekday }] = getCalendars();
   return {
-    timezone: timeZone ?? 'UTC',
+    // Android can report an offset such as GMT+05:30, which Intl refuses.
+    timezone: isTimezone(timeZone) ? timeZone : 'UTC',
     uses24HourClock: uses24hourClock ?? true,
     weekStartsOn: (firstWeekday ?? 2) - 1,
     isDayBeforeMonth: isDayBeforeMonth(languageTag),

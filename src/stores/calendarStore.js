@@ -1,4 +1,4 @@
-import { getLocalDate } from '@focus-buddy-do/functions/domain/timezones';
+import { getLocalDate, isTimezone } from '@focus-buddy-do/functions/domain/timezones';
 import { millisecondsInMinute } from 'date-fns/constants';
 import { create } from 'zustand';
 import { shallow } from 'zustand/shallow';
@@ -8,16 +8,19 @@ import { getProfile, useDocumentStore } from './documentStore';
 
 function readCalendar() {
   const { timezone: deviceTimezone, ...formats } = readDeviceLocale();
-  const timezone = getProfile()?.timezone ?? deviceTimezone;
+  // Another phone can store a name that this one lacks, such as Europe/Kyiv on an older Android.
+  const profileTimezone = getProfile()?.timezone;
+  const timezone = isTimezone(profileTimezone) ? profileTimezone : deviceTimezone;
   return {
     ...formats,
+    timezone,
     deviceTimezone,
     deviceToday: getLocalDate(Date.now(), deviceTimezone),
     today: getLocalDate(Date.now(), timezone),
   };
 }
 
-/** `today` is the date in the profile's timezone; the other fields are the device's settings. */
+/** `timezone` and `today` follow the profile; the other fields are the device's settings. */
 export const useCalendarStore = create(readCalendar);
 
 function refreshCalendar() {

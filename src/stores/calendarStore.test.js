@@ -44,6 +44,22 @@ it("recomputes today when the profile's timezone changes", () => {
   expect(useCalendarStore.getState().today).toBe('2027-01-13');
 });
 
+it("uses the device's timezone if Intl refuses the profile's", () => {
+  getCalendars.mockReturnValueOnce([{ timeZone: 'Pacific/Auckland' }]);
+
+  setProfileTimezone('Europe/Unknown');
+
+  expect(useCalendarStore.getState().today).toBe('2027-01-13');
+});
+
+it("uses UTC if Intl refuses the device's timezone", () => {
+  getCalendars.mockReturnValueOnce([{ timeZone: 'GMT+05:30' }]);
+
+  resumeApp();
+
+  expect(useCalendarStore.getState().deviceTimezone).toBe('UTC');
+});
+
 it("reads the formats from the device's locale", () => {
   getLocales.mockReturnValueOnce([{ languageTag: 'en-US' }]);
   getCalendars.mockReturnValueOnce([{ timeZone: 'UTC', uses24hourClock: false, firstWeekday: 1 }]);

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { useCalendar } from '../../hooks/useCalendar';
 import { useOutboxMessages } from '../../hooks/useOutbox';
 import { usePartner } from '../../hooks/usePartner';
-import { useProfile } from '../../hooks/useProfile';
+import { useUserId } from '../../hooks/useSession';
 import { Avatar } from '../../ui/Avatar';
 import { CountBadge } from '../../ui/CountBadge';
 import { Text } from '../../ui/Text';
@@ -16,9 +16,9 @@ import { formatActivityTime, getPreviewText } from '../../utils/chat/conversatio
 
 export const ConversationRow = memo(function ConversationRow({ match }) {
   const navigation = useNavigation();
-  const { id: userId, timezone } = useProfile();
+  const userId = useUserId();
   const partner = usePartner(match.id);
-  const timeText = formatActivityTime(match, useCalendar(), timezone);
+  const timeText = formatActivityTime(match, useCalendar());
   const failedMessage = useOutboxMessages(match.id).findLast(({ status }) => status === 'failed');
   const previewText = failedMessage
     ? `Not sent: ${failedMessage.text}`

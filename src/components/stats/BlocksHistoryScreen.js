@@ -2,7 +2,6 @@ import { getLocalDate } from '@focus-buddy-do/functions/domain/timezones';
 import { StyleSheet, View } from 'react-native';
 import { useBlocksHistory } from '../../hooks/useBlocksHistory';
 import { useCalendar } from '../../hooks/useCalendar';
-import { useProfile } from '../../hooks/useProfile';
 import { useIsOffline } from '../../hooks/useSync';
 import { Banner } from '../../ui/Banner';
 import { Screen } from '../../ui/Screen';
@@ -16,10 +15,10 @@ import { LedgerRow } from './LedgerRow';
 
 const renderEntry = (entry) => <LedgerRow entry={entry} />;
 
-function groupEntriesByDate(entries, timezone, calendar) {
+function groupEntriesByDate(entries, calendar) {
   const sections = [];
   for (const entry of entries) {
-    const date = getLocalDate(entry.createdAt, timezone);
+    const date = getLocalDate(entry.createdAt, calendar.timezone);
     if (sections.at(-1)?.id !== date)
       sections.push({ id: date, title: formatRelativeDate(date, calendar), items: [] });
     sections.at(-1).items.push(entry);
@@ -46,7 +45,6 @@ function NextPageStatus({ hasFailed, onRetry }) {
 
 export function BlocksHistoryScreen({ navigation }) {
   const calendar = useCalendar();
-  const { timezone } = useProfile();
   const { entries, hasMore, hasFailed, loadNextPage } = useBlocksHistory();
 
   return (
@@ -55,7 +53,7 @@ export function BlocksHistoryScreen({ navigation }) {
         <HistoryPlaceholder isLoaded={!hasMore} hasFailed={hasFailed} onRetry={loadNextPage} />
       ) : (
         <SectionList
-          sections={groupEntriesByDate(entries, timezone, calendar)}
+          sections={groupEntriesByDate(entries, calendar)}
           renderItem={renderEntry}
           onEndReached={hasMore && !hasFailed ? loadNextPage : undefined}
           ListFooterComponent={

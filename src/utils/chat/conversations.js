@@ -35,10 +35,10 @@ export function getPreviewText({ lastMessage, state, topic }, userId) {
   return isOwn ? `You: ${text}` : text;
 }
 
-/** Returns the time of the last activity if it is today in `timezone`, and otherwise its date. */
-export function formatActivityTime(match, calendar, timezone) {
+/** Returns the time of the last activity if it is today, and otherwise its date. */
+export function formatActivityTime(match, calendar) {
   const activityTime = getActivityTime(match);
-  const date = getLocalDate(activityTime, timezone);
+  const date = getLocalDate(activityTime, calendar.timezone);
   return date < calendar.today
     ? formatRelativeDate(date, calendar)
     : formatClockTime(activityTime, calendar);

@@ -40,9 +40,9 @@ it.each([
   ['2027-01-11T23:59', 'Yesterday'],
   ['2027-01-03T12:00', '3 Jan'],
 ])('formatActivityTime formats %s as %j', (localTime, expectedText) => {
-  const calendar = { today: '2027-01-12', isDayBeforeMonth: true, uses24HourClock: true };
-  const { timeZone } = Intl.DateTimeFormat().resolvedOptions();
+  const timezone = Intl.DateTimeFormat().resolvedOptions().timeZone;
+  const calendar = { today: '2027-01-12', timezone, isDayBeforeMonth: true, uses24HourClock: true };
   const match = createMatch({ activatedAt: Date.parse(localTime) });
 
-  expect(formatActivityTime(match, calendar, timeZone)).toBe(expectedText);
+  expect(formatActivityTime(match, calendar)).toBe(expectedText);
 });
