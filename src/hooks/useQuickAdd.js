@@ -1,6 +1,7 @@
 import { MAX_SHARED_LIST_TASK_COUNT } from '@focus-buddy-do/functions/domain/lists';
 import { taskChangesSchema } from '@focus-buddy-do/functions/domain/tasks';
 import { useMemo, useState } from 'react';
+import { AccessibilityInfo } from 'react-native';
 import { ensureDefaultList } from '../stores/defaultList';
 import { taskActions } from '../stores/taskActions';
 import { SHARED_LIST_FULL_MESSAGE } from '../utils/describeEdits';
@@ -45,6 +46,7 @@ export function useQuickAdd({ list, draftKey, defaultFields, onAdded }) {
       Object.entries(parsedFields).filter(([, value]) => value),
     );
     changeText('');
+    AccessibilityInfo.announceForAccessibility(`Added ${parsed.title}`);
     const { id: listId } = list ?? (await ensureDefaultList());
     const fields = { ...defaultFields, ...recognizedFields, listId };
     onAdded(await taskActions.createTask(fields), fields);

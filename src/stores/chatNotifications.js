@@ -1,3 +1,4 @@
+import { AccessibilityInfo } from 'react-native';
 import {
   createChatNotification,
   getChatNotificationId,
@@ -9,8 +10,8 @@ import { enqueuePushOperation, hasNotificationPermission } from './notificationS
 import { getServerTime } from './runtime';
 
 /**
- * Presents the messages that partners send from now on, unless `isRouteFocused(route)` says that
- * their conversation is open. Returns the stop function.
+ * Presents the messages that partners send from now on. If `isRouteFocused(route)` says that their
+ * conversation is open, only the screen reader receives them. Returns the stop function.
  */
 export function startChatNotifications(isRouteFocused) {
   const startTimeMs = Date.now();
@@ -20,11 +21,13 @@ export function startChatNotifications(isRouteFocused) {
     if (hasUnreadMessages(previousMatch, userId) && !hasUnreadMessages(match, userId)) {
       enqueuePushOperation((push) => push.dismissNotification(getChatNotificationId(match)));
     }
-    if (!notifyChat || !hasNotificationPermission()) return;
     // Computed each time, because the server clock's offset may be unknown at the start.
     const sinceMs = getServerTime() - (Date.now() - startTimeMs);
     const notification = createChatNotification({ match, previousMatch, userId, sinceMs });
-    if (notification && (isAppInBackground() || !isRouteFocused(notification.route))) {
+    if (!notification) return;
+    if (!isAppInBackground() && isRouteFocused(notification.route)) {
+      AccessibilityInfo.announceForAccessibility(`${notification.title}: ${notification.body}`);
+    } else if (notifyChat && hasNotificationPermission()) {
       enqueuePushOperation((push) => push.scheduleNotification(notification));
     }
   }

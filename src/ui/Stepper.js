@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { AccessibilityInfo, View } from 'react-native';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 import { createThemedStyles, RADIUS } from './theme';
@@ -8,6 +8,12 @@ import { MAX_CHROME_FONT_SCALE } from './typography';
 /** An integer from `min` to `max`. `onValuePress` offers a way to type it. */
 export function Stepper({ label, value, min, max, onChange, onValuePress }) {
   const styles = useStyles();
+
+  function changeValue(newValue) {
+    onChange(newValue);
+    AccessibilityInfo.announceForAccessibility(`${label}, ${newValue}`);
+  }
+
   return (
     <View style={styles.stepper}>
       <View style={styles.track} />
@@ -16,15 +22,10 @@ export function Stepper({ label, value, min, max, onChange, onValuePress }) {
         iconSize={18}
         label={`Decrease ${label.toLowerCase()}`}
         disabled={value <= min}
-        onPress={() => onChange(value - 1)}
+        onPress={() => changeValue(value - 1)}
       />
       <Touchable label={`${label}, ${value}`} onPress={onValuePress} style={styles.value}>
-        <Text
-          aria-live="polite"
-          weight="bold"
-          align="center"
-          maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}
-        >
+        <Text weight="bold" align="center" maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}>
           {value}
         </Text>
       </Touchable>
@@ -33,7 +34,7 @@ export function Stepper({ label, value, min, max, onChange, onValuePress }) {
         iconSize={18}
         label={`Increase ${label.toLowerCase()}`}
         disabled={value >= max}
-        onPress={() => onChange(value + 1)}
+        onPress={() => changeValue(value + 1)}
       />
     </View>
   );

@@ -1,4 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 import { waitForStorageWith } from '../support/deviceQueries';
 import { createTestConversation } from '../support/testConversation.mjs';
 import { createTestDevice, startSignedInApp } from '../support/testDevice';
@@ -46,6 +47,16 @@ it('omits a message that was sent while the app was closed', async () => {
   expect(presentedBodies).toEqual(['While running']);
 });
 
+it('opens its conversation from a cold start', async () => {
+  await deliverMessage('Ready?');
+  await device.closeApp();
+
+  device.push.emitOpen(device.push.presented.get(`chat/${conversation.matchId}`));
+  device.startApp();
+
+  expect(await screen.findByLabelText('Jonas: Ready?')).toBeOnTheScreen();
+});
+
 describe('after it is tapped', () => {
   beforeEach(async () => {
     await deliverMessage('Ready?');
@@ -57,6 +68,14 @@ describe('after it is tapped', () => {
     await deliverMessage('Starting now');
 
     expect(presentedBodies).toEqual(['Ready?']);
+  });
+
+  it('is replaced by a screen reader announcement in the open conversation', async () => {
+    await deliverMessage('Starting now');
+
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+      'Jonas Richter: Starting now',
+    );
   });
 
   it('is presented again once the app is in the background', async () => {

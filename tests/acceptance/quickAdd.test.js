@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 import { startAppInList } from '../support/listScenario';
 import { findButton } from '../support/screenQueries';
 import { waitForServerTasks } from '../support/serverQueries';
@@ -17,6 +18,12 @@ it('adds a task due tomorrow with two taps and the typing', async () => {
   await pressButton('Add task');
 
   await waitForServerTasks(user, [{ title: 'Essay', dueDate: TOMORROW }]);
+});
+
+it('announces an added task to the screen reader', async () => {
+  await addTask('Lab report tomorrow');
+
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith('Added Lab report');
 });
 
 it('saves each part that it shows as a chip', async () => {

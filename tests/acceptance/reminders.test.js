@@ -113,6 +113,16 @@ describe('reminder of a running timer', () => {
     expect(await findHeading('Focus')).toBeOnTheScreen();
   });
 
+  it('opens Focus on the running timer from a cold start', async () => {
+    await device.closeApp();
+
+    device.push.emitOpen(getScheduledNotification());
+    device.startApp();
+
+    expect(await findHeading('Focus')).toBeOnTheScreen();
+    expect(screen.getByText('of 45 min')).toBeOnTheScreen();
+  });
+
   it('is cancelled by a pause', async () => {
     await pressButton(/^Pause/);
 

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useIsOffline } from '../../hooks/useSync';
 import { useImportProgress } from '../../hooks/useTransfer';
 import { Button } from '../../ui/Button';
@@ -24,6 +25,11 @@ function describeProgress(progress, isOffline) {
   };
 }
 
+function ProgressTitle({ title }) {
+  useAnnouncement(title);
+  return <Text variant="row">{title}</Text>;
+}
+
 export function ImportProgressCard() {
   const navigation = useNavigation();
   const progress = useImportProgress();
@@ -37,9 +43,7 @@ export function ImportProgressCard() {
       <View style={styles.summary}>
         <IconTile icon={icon} />
         <View style={styles.lines}>
-          <Text aria-live="polite" variant="row">
-            {title}
-          </Text>
+          <ProgressTitle title={title} />
           <Text variant="caption" color="textMuted">
             {detail}
           </Text>
