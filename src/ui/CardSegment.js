@@ -13,15 +13,12 @@ const useStyles = createThemedStyles((colors) => ({
   segment: {
     overflow: 'hidden',
     borderWidth: 1,
-    borderTopWidth: 0,
-    // Equals the first segment's border: FlashList ignores a height difference of one pixel.
-    paddingTop: 1,
+    // Adjacent segments overlap, so that their borders form one divider.
+    marginBottom: -1,
     borderColor: colors.border,
     backgroundColor: colors.surface,
   },
   first: {
-    paddingTop: 0,
-    borderTopWidth: 1,
     borderTopLeftRadius: RADIUS.card,
     borderTopRightRadius: RADIUS.card,
   },

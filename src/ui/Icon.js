@@ -1,8 +1,7 @@
 import { memo } from 'react';
+import { StyleSheet } from 'react-native';
 import { ICONS } from './icons';
 import { useTheme } from './theme';
-
-const ICON_STYLE = { flexShrink: 0 };
 
 /** Decorative: the control around it carries the label. `name` is a key of ICONS. */
 export const Icon = memo(function Icon({ name, size = 22, color = 'text', isFilled, strokeWidth }) {
@@ -15,7 +14,11 @@ export const Icon = memo(function Icon({ name, size = 22, color = 'text', isFill
       color={colors[color]}
       fill={isFilled ? colors[color] : 'none'}
       strokeWidth={strokeWidth}
-      style={ICON_STYLE}
+      style={styles.icon}
     />
   );
+});
+
+const styles = StyleSheet.create({
+  icon: { flexShrink: 0 },
 });

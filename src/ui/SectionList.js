@@ -1,10 +1,12 @@
 import { FlashList } from '@shopify/flash-list';
-import { memo, useDeferredValue, useMemo } from 'react';
+import { memo, useImperativeHandle, useMemo, useRef } from 'react';
 import { StyleSheet } from 'react-native';
 import { flattenSections } from '../utils/flattenSections';
 import { CardSegment } from './CardSegment';
 import { SectionHeader } from './SectionHeader';
 import { SPACING } from './theme';
+import { useIncrementalRows } from './useIncrementalRows';
+import { useRowReveal } from './useRowReveal';
 
 // The default anchors the scroll position to a row, which would follow a row that is re-sorted.
 const NO_SCROLL_ANCHOR = { disabled: true };
@@ -25,12 +27,22 @@ const ItemRow = memo(function ItemRow({ item, renderItem, ...segmentProps }) {
 
 /**
  * A virtualized list with one card for each of `sections` (`{id, items, title?, color?, action?}`).
- * Items have an `id`, and empty sections are omitted. Other props go to FlashList.
+ * Items have an `id`, and empty sections are omitted. When `revealedItemId` changes, the list
+ * scrolls that item into view. `ref` and other props go to FlashList.
  */
-export function SectionList({ sections, renderItem, hasGutter = true, ...props }) {
+export function SectionList({
+  ref,
+  sections,
+  renderItem,
+  revealedItemId,
+  hasGutter = true,
+  ...props
+}) {
+  const listRef = useRef(null);
+  useImperativeHandle(ref, () => listRef.current, []);
   const rows = useMemo(() => flattenSections(sections), [sections]);
-  // The first frame with content mounts only the visible rows.
-  const drawDistance = useDeferredValue(rows.length > 0 ? DRAW_DISTANCE : 0, 0);
+  const renderedRows = useIncrementalRows(rows);
+  useRowReveal(listRef, renderedRows, revealedItemId);
 
   function renderRow({ item: row, index }) {
     if (row.isSectionHeader)
@@ -47,14 +59,16 @@ export function SectionList({ sections, renderItem, hasGutter = true, ...props }
 
   return (
     <FlashList
-      data={rows}
+      ref={listRef}
+      data={renderedRows}
       renderItem={renderRow}
-      drawDistance={drawDistance}
+      drawDistance={DRAW_DISTANCE}
       overrideProps={INITIAL_DRAW_PROPS}
       keyExtractor={getRowKey}
       getItemType={getRowType}
       maintainVisibleContentPosition={NO_SCROLL_ANCHOR}
       keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
       contentContainerStyle={hasGutter ? styles.paddedContent : styles.content}
       {...props}
     />

@@ -16,8 +16,9 @@ const ACTIVATION_DISTANCE = 12;
 /**
  * A short swipe to the left reveals Delete; a long one deletes at once. A list recycles this
  * component for other items, so it closes whenever `itemId` changes. `onDelete(itemId)` must be stable.
+ * The action fills the parent view.
  */
-export function SwipeToDelete({ itemId, onDelete, children }) {
+export function SwipeToDelete({ itemId, onDelete, style, children }) {
   const styles = useStyles();
   const offsetX = useSharedValue(0);
   const [swipedItemId, setSwipedItemId] = useState(null);
@@ -49,7 +50,7 @@ export function SwipeToDelete({ itemId, onDelete, children }) {
   const slideStyle = useAnimatedStyle(() => ({ transform: [{ translateX: offsetX.get() }] }));
 
   return (
-    <View>
+    <>
       {swipedItemId !== null && (
         <View style={styles.underlay}>
           <Touchable label="Delete" onPress={() => onDelete(itemId)} style={styles.action}>
@@ -61,9 +62,9 @@ export function SwipeToDelete({ itemId, onDelete, children }) {
         </View>
       )}
       <GestureDetector gesture={swipeGesture} touchAction="pan-y">
-        <Animated.View style={[styles.content, slideStyle]}>{children}</Animated.View>
+        <Animated.View style={[styles.content, style, slideStyle]}>{children}</Animated.View>
       </GestureDetector>
-    </View>
+    </>
   );
 }
 

@@ -3,7 +3,6 @@ import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import Ban from 'lucide-react-native/icons/ban';
 import Bell from 'lucide-react-native/icons/bell';
 import Briefcase from 'lucide-react-native/icons/briefcase';
-import Calendar from 'lucide-react-native/icons/calendar';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Camera from 'lucide-react-native/icons/camera';
 import ChartLine from 'lucide-react-native/icons/chart-line';
@@ -30,8 +29,6 @@ import HeartHandshake from 'lucide-react-native/icons/heart-handshake';
 import Image from 'lucide-react-native/icons/image';
 import Info from 'lucide-react-native/icons/info';
 import KeyRound from 'lucide-react-native/icons/key-round';
-import ListChecks from 'lucide-react-native/icons/list-checks';
-import ListTodo from 'lucide-react-native/icons/list-todo';
 import Lock from 'lucide-react-native/icons/lock';
 import LogOut from 'lucide-react-native/icons/log-out';
 import Mail from 'lucide-react-native/icons/mail';
@@ -42,16 +39,13 @@ import Pause from 'lucide-react-native/icons/pause';
 import PenLine from 'lucide-react-native/icons/pen-line';
 import Play from 'lucide-react-native/icons/play';
 import Plus from 'lucide-react-native/icons/plus';
-import Repeat from 'lucide-react-native/icons/repeat';
 import Search from 'lucide-react-native/icons/search';
 import Share from 'lucide-react-native/icons/share';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import Square from 'lucide-react-native/icons/square';
-import Star from 'lucide-react-native/icons/star';
 import Sun from 'lucide-react-native/icons/sun';
 import Target from 'lucide-react-native/icons/target';
-import Timer from 'lucide-react-native/icons/timer';
 import Trash from 'lucide-react-native/icons/trash';
 import User from 'lucide-react-native/icons/user';
 import UserPlus from 'lucide-react-native/icons/user-plus';
@@ -59,14 +53,15 @@ import UserX from 'lucide-react-native/icons/user-x';
 import Users from 'lucide-react-native/icons/users';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import X from 'lucide-react-native/icons/x';
+import { ROW_ICONS } from './rowIcons';
 
 export const ICONS = {
+  ...ROW_ICONS,
   arrowDown: ArrowDown,
   arrowUp: ArrowUp,
   ban: Ban,
   bell: Bell,
   briefcase: Briefcase,
-  calendar: Calendar,
   calendarDays: CalendarDays,
   camera: Camera,
   chartLine: ChartLine,
@@ -93,8 +88,6 @@ export const ICONS = {
   image: Image,
   info: Info,
   keyRound: KeyRound,
-  listChecks: ListChecks,
-  listTodo: ListTodo,
   lock: Lock,
   logOut: LogOut,
   mail: Mail,
@@ -105,16 +98,13 @@ export const ICONS = {
   penLine: PenLine,
   play: Play,
   plus: Plus,
-  repeat: Repeat,
   search: Search,
   share: Share,
   shieldCheck: ShieldCheck,
   sparkles: Sparkles,
   square: Square,
-  star: Star,
   sun: Sun,
   target: Target,
-  timer: Timer,
   trash: Trash,
   user: User,
   userPlus: UserPlus,

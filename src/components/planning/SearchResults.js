@@ -1,4 +1,4 @@
-import { memo } from 'react';
+import { memo, useState } from 'react';
 import { useTaskOrCopy } from '../../hooks/useTasks';
 import { useTaskSearch } from '../../hooks/useTaskSearch';
 import { formatNumber } from '../../utils/formatNumbers';
@@ -21,6 +21,9 @@ const NO_MATCHES_STATE = {
   message: 'Try fewer or different words.',
 };
 
+// A keystroke replaces every mounted row, so none is mounted beyond the viewport until a scroll.
+const VISIBLE_ROWS_ONLY_PROPS = { drawDistance: 0, maxItemsInRecyclePool: 0 };
+
 function SearchResultRow({ taskId, query }) {
   const task = useTaskOrCopy(taskId);
   return task && <TaskRow showsList task={task} snippet={getSearchSnippet(task, query)} />;
@@ -28,6 +31,12 @@ function SearchResultRow({ taskId, query }) {
 
 export const SearchResults = memo(function SearchResults({ query }) {
   const { open, done } = useTaskSearch(query);
+  const [scrolledQuery, setScrolledQuery] = useState(null);
+
+  function recordScroll({ nativeEvent }) {
+    if (nativeEvent.contentOffset.y > 0) setScrolledQuery(query);
+  }
+
   return (
     <TaskList
       sections={[
@@ -38,7 +47,8 @@ export const SearchResults = memo(function SearchResults({ query }) {
       emptyState={query === '' ? NO_QUERY_STATE : NO_MATCHES_STATE}
       renderTask={(task) => <SearchResultRow taskId={task.id} query={query} />}
       scrollResetKey={query}
-      keyboardDismissMode="on-drag"
+      onScroll={recordScroll}
+      {...(scrolledQuery !== query && VISIBLE_ROWS_ONLY_PROPS)}
     />
   );
 });

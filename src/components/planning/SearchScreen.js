@@ -1,4 +1,4 @@
-import { useDeferredValue, useState } from 'react';
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { IconButton } from '../../ui/IconButton';
 import { Screen } from '../../ui/Screen';
@@ -10,8 +10,6 @@ import { SearchResults } from './SearchResults';
 
 export function SearchScreen({ navigation }) {
   const [text, setText] = useState('');
-  // The typed character is displayed before the results are computed.
-  const query = useDeferredValue(text.trim());
   const { paddingBottom } = useBottomPadding();
 
   const header = (
@@ -28,7 +26,7 @@ export function SearchScreen({ navigation }) {
   );
   return (
     <Screen header={header} contentStyle={{ paddingBottom }}>
-      <SearchResults query={query} />
+      <SearchResults query={text.trim()} />
       <TimerBar />
     </Screen>
   );

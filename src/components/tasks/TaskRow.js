@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useUserId } from '../../hooks/useSession';
 import { useTaskDetails } from '../../hooks/useTaskDetails';
 import { useTaskActions } from '../../hooks/useTasks';
@@ -46,39 +46,37 @@ export const TaskRow = memo(function TaskRow({ task, snippet, showsList, hidesDu
   const details = useTaskDetails(task, { showsList, hidesDueDate });
 
   return (
-    <SwipeToDelete itemId={task.id} onDelete={deleteTask}>
-      <View style={styles.row}>
-        <Checkbox
-          label={task.title}
-          isChecked={task.done}
-          onChange={(isDone) => (isDone ? completeTask(task.id) : reopenTask(task.id))}
-        />
-        <Touchable
-          label={[`Edit ${task.title}`, snippet, ...details.map(({ text }) => text)]
-            .filter(Boolean)
-            .join(', ')}
-          accessibilityActions={ACCESSIBILITY_ACTIONS}
-          onAccessibilityAction={() => deleteTask(task.id)}
-          onPress={() => navigation.navigate('TaskEdit', { taskId: task.id })}
-          style={styles.body}
+    <SwipeToDelete itemId={task.id} onDelete={deleteTask} style={styles.row}>
+      <Checkbox
+        label={task.title}
+        isChecked={task.done}
+        onChange={(isDone) => (isDone ? completeTask(task.id) : reopenTask(task.id))}
+      />
+      <Touchable
+        label={[`Edit ${task.title}`, snippet, ...details.map(({ text }) => text)]
+          .filter(Boolean)
+          .join(', ')}
+        accessibilityActions={ACCESSIBILITY_ACTIONS}
+        onAccessibilityAction={() => deleteTask(task.id)}
+        onPress={() => navigation.navigate('TaskEdit', { taskId: task.id })}
+        style={styles.body}
+      >
+        <Text
+          variant="row"
+          color={task.done ? 'textMuted' : 'text'}
+          numberOfLines={2}
+          style={task.done && styles.doneTitle}
         >
-          <Text
-            variant="row"
-            color={task.done ? 'textMuted' : 'text'}
-            numberOfLines={2}
-            style={task.done && styles.doneTitle}
-          >
-            {task.title}
+          {task.title}
+        </Text>
+        {snippet && (
+          <Text variant="caption" color="textMuted" numberOfLines={1}>
+            {snippet}
           </Text>
-          {snippet && (
-            <Text variant="caption" color="textMuted" numberOfLines={1}>
-              {snippet}
-            </Text>
-          )}
-          <TaskDetails details={details} />
-        </Touchable>
-        {task.done ? <EarnedReward task={task} /> : <StarButton task={task} />}
-      </View>
+        )}
+        <TaskDetails details={details} />
+      </Touchable>
+      {task.done ? <EarnedReward task={task} /> : <StarButton task={task} />}
     </SwipeToDelete>
   );
 });
