@@ -24,6 +24,9 @@ const NO_MATCHES_STATE = {
 // A keystroke replaces every mounted row, so none is mounted beyond the viewport until a scroll.
 const VISIBLE_ROWS_ONLY_PROPS = { drawDistance: 0, maxItemsInRecyclePool: 0 };
 
+// FlashList lays out every item, so a section is cut to this length until a scroll.
+const MAX_UNSCROLLED_ITEM_COUNT = 50;
+
 function SearchResultRow({ taskId, query }) {
   const task = useTaskOrCopy(taskId);
   return task && <TaskRow showsList task={task} snippet={getSearchSnippet(task, query)} />;
@@ -32,6 +35,12 @@ function SearchResultRow({ taskId, query }) {
 export const SearchResults = memo(function SearchResults({ query }) {
   const { open, done } = useTaskSearch(query);
   const [scrolledQuery, setScrolledQuery] = useState(null);
+  const hasScrolled = scrolledQuery === query;
+
+  function createSection(label, tasks) {
+    const items = hasScrolled ? tasks : tasks.slice(0, MAX_UNSCROLLED_ITEM_COUNT);
+    return { id: label, title: `${label} · ${formatNumber(tasks.length)}`, items };
+  }
 
   function recordScroll({ nativeEvent }) {
     if (nativeEvent.contentOffset.y > 0) setScrolledQuery(query);
@@ -39,16 +48,13 @@ export const SearchResults = memo(function SearchResults({ query }) {
 
   return (
     <TaskList
-      sections={[
-        { id: 'open', title: `Open · ${formatNumber(open.length)}`, items: open },
-        { id: 'done', title: `Done · ${formatNumber(done.length)}`, items: done },
-      ]}
+      sections={[createSection('Open', open), createSection('Done', done)]}
       header={SyncBanners}
       emptyState={query === '' ? NO_QUERY_STATE : NO_MATCHES_STATE}
       renderTask={(task) => <SearchResultRow taskId={task.id} query={query} />}
       scrollResetKey={query}
       onScroll={recordScroll}
-      {...(scrolledQuery !== query && VISIBLE_ROWS_ONLY_PROPS)}
+      {...(!hasScrolled && VISIBLE_ROWS_ONLY_PROPS)}
     />
   );
 });

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useProfile } from '../../hooks/useProfile';
 import { Avatar } from '../../ui/Avatar';
@@ -12,26 +13,32 @@ function OwnAvatar() {
   return <Avatar person={useProfile()} isOwn size={AVATAR_SIZE} />;
 }
 
+const Detail = memo(function Detail({ text, icon, partner, isOwn, liveTime, color = 'textMuted' }) {
+  return (
+    <View style={styles.detail}>
+      {partner && <Avatar person={partner} size={AVATAR_SIZE} />}
+      {isOwn && <OwnAvatar />}
+      {icon && <Icon name={icon} size={14} color={color} />}
+      <Text
+        variant="caption"
+        weight={color === 'textMuted' ? 'medium' : 'bold'}
+        color={color}
+        numberOfLines={1}
+        style={[styles.text, liveTime && styles.liveTime]}
+      >
+        {liveTime ? <TaskTime {...liveTime} /> : text}
+      </Text>
+    </View>
+  );
+});
+
 /** The line under a task's title. `details` is the value of useTaskDetails. */
 export function TaskDetails({ details }) {
   if (details.length === 0) return null;
   return (
     <View style={styles.line}>
-      {details.map(({ key, text, icon, partner, isOwn, liveTime, color = 'textMuted' }) => (
-        <View key={key} style={styles.detail}>
-          {partner && <Avatar person={partner} size={AVATAR_SIZE} />}
-          {isOwn && <OwnAvatar />}
-          {icon && <Icon name={icon} size={14} color={color} />}
-          <Text
-            variant="caption"
-            weight={color === 'textMuted' ? 'medium' : 'bold'}
-            color={color}
-            numberOfLines={1}
-            style={[styles.text, liveTime && styles.liveTime]}
-          >
-            {liveTime ? <TaskTime {...liveTime} /> : text}
-          </Text>
-        </View>
+      {details.map(({ key, ...detail }) => (
+        <Detail key={key} {...detail} />
       ))}
     </View>
   );
