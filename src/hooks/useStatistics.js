@@ -20,8 +20,8 @@ function countDueTasks(tasksById, date) {
 }
 
 export function useStatistics() {
-  const { today, weekStartsOn } = useCalendar();
-  const { createdAt, timezone, dailyGoal } = useProfile();
+  const { today, timezone, weekStartsOn } = useCalendar();
+  const { createdAt, dailyGoal } = useProfile();
   // An edit on another screen must not pay for rendering the charts or for a pass over every task.
   const isFocused = useIsFocused();
   const predictedCounts = useDocumentStore((state) =>

@@ -2,6 +2,7 @@
 // device displays its own `doneCount` for that date. The prediction replaces the server's count
 // rather than adding to it, because a result and its dailyStats snapshot arrive in either order.
 import { getLocalDate } from '@focus-buddy-do/functions/domain/timezones';
+import { useCalendarStore } from './calendarStore';
 import { getProfile, useDocumentStore } from './documentStore';
 import { selectLocalValue, setLocalValue } from './localValues';
 
@@ -26,9 +27,9 @@ export function predictCompletion(date) {
 
 /** `task` is the task as it was before it was reopened. */
 export function predictReopening(task) {
-  const { id: userId, timezone } = getProfile();
+  const { timezone } = useCalendarStore.getState();
   const wasImportedAsDone = task.doneDate === null && task.doneAt === task.createdAt;
-  if (task.doneBy !== userId || wasImportedAsDone) return;
+  if (task.doneBy !== getProfile().id || wasImportedAsDone) return;
   addToDoneCount(getLocalDate(task.doneAt, timezone), -1);
 }
 
