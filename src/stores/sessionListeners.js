@@ -40,7 +40,9 @@ const isProfileLoaded = (status) => status.loadedCollections.includes('users');
 
 function handleResume() {
   if (!getAccount()) return;
-  retryFailures();
+  // A phone can block an app's network in the background without reporting a network change.
+  if (useSyncStatusStore.getState().isDisconnected) reconnectAccountData();
+  else retryFailures();
   getSyncEngine().synchronizeClock();
 }
 

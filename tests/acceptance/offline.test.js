@@ -21,6 +21,16 @@ it('syncs an added task on reconnecting', async () => {
   expect(await scenario.readServerTitles()).toEqual(['Buy index cards', 'Read ch. 3']);
 });
 
+it("reconnects on resume without waiting for Firestore's backoff", () => {
+  const resetConnection = jest
+    .spyOn(scenario.device.services.backend, 'resetConnection')
+    .mockResolvedValue();
+
+  scenario.device.setAppState('active');
+
+  expect(resetConnection).toHaveBeenCalled();
+});
+
 it('credits Blocks only after syncing', async () => {
   await pressButton('Star Read ch. 3');
   await toggleTask('Read ch. 3');
