@@ -26,6 +26,15 @@ async function findWaitingEntry() {
     .find(({ enqueuedAt }) => Date.now() - enqueuedAt >= MIN_SEARCH_DURATION_MS);
 }
 
+async function waitForEntry() {
+  let entry;
+  while (!entry) {
+    await delay(POLL_INTERVAL_MS);
+    entry = await findWaitingEntry();
+  }
+  return entry;
+}
+
 /** Accepts the match that a search finds at once. Resolves to the final search state. */
 async function acceptFirstMatch(partner) {
   let search = await partner.callFunction('startSearch', { topic: TOPIC });
@@ -39,25 +48,31 @@ async function acceptFirstMatch(partner) {
   return search;
 }
 
-// Each search gets a new account, because two users cannot have a second active match.
-async function answerSearch({ timezone }, partnerIndex) {
-  const displayName = `${FIRST_NAMES[partnerIndex % FIRST_NAMES.length]} (simulated)`;
+/**
+ * Waits for a search on TOPIC and answers it from a new account, because two users cannot have a
+ * second active match. Resolves to that account's client and its final search state.
+ */
+export async function answerNextSearch(firstName) {
+  const { timezone } = await waitForEntry();
+  const displayName = `${firstName} (simulated)`;
   const partner = await createPartnerClient({ displayName, timezone, topics: [TOPIC, 'writing'] });
-  const { status, matchId } = await acceptFirstMatch(partner);
-  if (status === SEARCH_STATUSES.matched) simulateConversation(partner, matchId).catch(logFailure);
+  return { partner, search: await acceptFirstMatch(partner) };
 }
 
 /**
- * Answers searches on TOPIC until the process exits, one at a time so that two simulated partners
- * are never paired. It logs failures and never rejects.
+ * Answers searches until the process exits, one at a time so that two simulated partners are never
+ * paired. It logs failures and never rejects.
  */
 export async function answerSearches() {
-  let partnerCount = 0;
-  while (true) {
-    await delay(POLL_INTERVAL_MS);
-    const entry = await findWaitingEntry().catch(logFailure);
-    if (!entry) continue;
-    await answerSearch(entry, partnerCount).catch(logFailure);
-    partnerCount += 1;
+  for (let searchIndex = 0; ; searchIndex += 1) {
+    const firstName = FIRST_NAMES[searchIndex % FIRST_NAMES.length];
+    try {
+      const { partner, search } = await answerNextSearch(firstName);
+      if (search.status === SEARCH_STATUSES.matched) {
+        simulateConversation(partner, search.matchId).catch(logFailure);
+      }
+    } catch (error) {
+      logFailure(error);
+    }
   }
 }
