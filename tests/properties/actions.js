@@ -8,7 +8,7 @@ import { getLocalDate } from '@focus-buddy-do/functions/domain/timezones';
 import { endMatch } from '../../functions/handlers/safety/endMatch';
 import { placeTile } from '../../functions/handlers/wall/placeTile';
 import { storeBuild } from '../functions/wall/wallFixtures';
-import { getErrorCode } from '../support/matchFixtures';
+import { catchErrorCode } from '../support/catchErrorCode';
 
 /** Returns an action that queues `createEdit(item, step, device)` for one displayed document. */
 function defineEdit(collection, createEdit) {
@@ -61,7 +61,7 @@ export const ACTIONS = {
 
   async spendBlocks({ server, device: { user } }) {
     const buildId = await storeBuild(user, { tileCost: 1 });
-    await getErrorCode(server.callHandler(placeTile, user, { buildId, tileIndex: 0 }));
+    await catchErrorCode(server.callHandler(placeTile, user, { buildId, tileIndex: 0 }));
   },
 
   unmatch: ({ server, device, matchId }) => server.callHandler(endMatch, device.user, { matchId }),

@@ -1,13 +1,17 @@
+import { millisecondsInHour, millisecondsInMinute } from 'date-fns/constants';
 import * as fc from 'fast-check';
-
-const MINUTE_MS = 60_000;
-const HOUR_MS = 60 * MINUTE_MS;
 
 // Devices 0 and 1 belong to the first user, 2 and 3 to the second.
 const deviceIndex = fc.nat(3);
 // Selects among the lists or tasks that the device displays, modulo their count.
 const itemIndex = fc.nat(5);
-const clockOffsetMs = fc.constantFrom(0, 5 * MINUTE_MS, -3 * HOUR_MS, 50 * HOUR_MS, -50 * HOUR_MS);
+const clockOffsetMs = fc.constantFrom(
+  0,
+  5 * millisecondsInMinute,
+  -3 * millisecondsInHour,
+  50 * millisecondsInHour,
+  -50 * millisecondsInHour,
+);
 
 // What happens to the requests that follow the step.
 const network = fc.oneof(
@@ -49,7 +53,11 @@ const step = fc.oneof(
   defineStep(1, 'setClockOffset', { clockOffsetMs }),
   defineStep(2, 'setDiskState', { diskState: fc.constantFrom('free', 'full', 'fullForCache') }),
   defineStep(2, 'advanceTime', {
-    durationMs: fc.constantFrom(20 * MINUTE_MS, 3 * HOUR_MS, 24 * HOUR_MS),
+    durationMs: fc.constantFrom(
+      20 * millisecondsInMinute,
+      3 * millisecondsInHour,
+      24 * millisecondsInHour,
+    ),
   }),
 );
 

@@ -68,6 +68,7 @@ function listIdsWithDependents(mutations, { savedEdits }) {
   return ids;
 }
 
+/** A later rename of the same task replaces the title of a refused `edit`, which dequeues it. */
 function isRenamedLater(edit, { userId, savedEdits }) {
   const taskIds = [edit.targetId, deriveCopyId(edit.targetId, userId)];
   const renames = savedEdits.filter(

@@ -29,7 +29,7 @@ function isRedirected({ payload, response }) {
   );
 }
 
-function restoresTask({ stateBefore, stateAfter }) {
+function isTaskRestored({ stateBefore, stateAfter }) {
   const deletedIds = stateBefore.tasks.filter(({ deletedAt }) => deletedAt).map(({ id }) => id);
   return stateAfter.tasks.some(({ id, deletedAt }) => !deletedAt && deletedIds.includes(id));
 }
@@ -44,7 +44,7 @@ export const CASE_DETECTORS = {
     hasTask(trace, (task) => !task.done && task.rewarded),
   'an edit that arrives after a split': (trace) => trace.calls.some(isRedirected),
   'a replay': (trace) => classifyCalls(trace).some((call) => call.replayedMutations.length > 0),
-  'an Undo of a synced deletion': (trace) => trace.calls.some(restoresTask),
+  'an Undo of a synced deletion': (trace) => trace.calls.some(isTaskRestored),
   'a superseded edit': (trace) => listResults(trace).some(({ status }) => status === 'superseded'),
   'an edit shown as refused': (trace) =>
     trace.devices.some(({ refusedEdits }) => refusedEdits.length > 0),

@@ -1,4 +1,4 @@
-/** Returns a clock that stands at `isoTime` until a test changes it. */
+/** Returns a clock that is fixed at `isoTime` until a test changes it. */
 export function createFakeClock(isoTime) {
   let timeMs = Date.parse(isoTime);
   return {

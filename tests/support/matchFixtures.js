@@ -35,7 +35,7 @@ export function acceptMatch(user, matchId) {
   return respondToMatch(user, { matchId, accepted: true });
 }
 
-export async function setUpPendingMatch(server) {
+export async function createPendingMatch(server) {
   const [user, partner] = await createUserPair(server);
   await startCodingSearch(user);
   const { matchId } = await startCodingSearch(partner);
@@ -61,7 +61,7 @@ export async function storeActiveMatches(server, user, matchCount) {
   return Promise.all(partners.map((partner) => storeActiveMatch(server, [user, partner])));
 }
 
-export async function setUpConversation(server) {
+export async function createConversation(server) {
   const [user, partner] = await createUserPair(server);
   const matchId = await storeActiveMatch(server, [user, partner]);
   const readMatch = () => server.readDocument(`matches/${matchId}`);
@@ -95,15 +95,4 @@ export function sendText(user, matchId, text = 'Hello') {
 export function storeRateLimitUsage({ db, clock, userId }, name, requestCount) {
   const requestTimes = Array(requestCount).fill(clock.now());
   return db.doc(`users/${userId}/rateLimits/${name}`).set({ id: name, requestTimes });
-}
-
-/** Resolves to the `errorCode` with which `request` is refused, or to null if it succeeds. */
-export async function getErrorCode(request) {
-  try {
-    await request;
-    return null;
-  } catch (error) {
-    if (!error.details?.errorCode) throw error;
-    return error.details.errorCode;
-  }
 }

@@ -5,6 +5,9 @@ import { getAuth } from 'firebase-admin/auth';
 import { getFirestore } from 'firebase-admin/firestore';
 import { createFakeClock } from './fakeClock';
 
+const INITIAL_TIME = '2027-01-12T12:00:00Z';
+export const INITIAL_TIME_MS = Date.parse(INITIAL_TIME);
+
 /**
  * Returns the dependencies for calling handlers directly, with a fake clock. Each server has its
  * own emulator project, so it starts empty and is isolated from tests that run in parallel.
@@ -13,7 +16,7 @@ export function createTestServer() {
   const projectId = `demo-${randomUUID()}`;
   const app = initializeApp({ projectId }, projectId);
   const db = getFirestore(app);
-  const context = { db, auth: getAuth(app), clock: createFakeClock('2027-01-12T12:00:00Z') };
+  const context = { db, auth: getAuth(app), clock: createFakeClock(INITIAL_TIME) };
 
   /** Stores a user with the given field overrides and returns that user's handler context. */
   async function createUser(fields) {

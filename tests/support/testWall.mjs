@@ -33,11 +33,8 @@ export async function storeHungBuilds({ userId }, posterIds) {
 /** Returns the server's copy of the user's wall as `{[slotIndex]: title}`. */
 export async function readHungTitles({ userId }) {
   const titles = {};
-  for (const { slotIndex, buildId } of await queryDocuments('wallSlots', [
-    'userId',
-    '==',
-    userId,
-  ])) {
+  const wallSlots = await queryDocuments('wallSlots', ['userId', '==', userId]);
+  for (const { slotIndex, buildId } of wallSlots) {
     if (buildId) titles[slotIndex] = (await readDocument(`builds/${buildId}`)).title;
   }
   return titles;

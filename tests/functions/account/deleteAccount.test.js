@@ -4,19 +4,17 @@ import { createInvite } from '../../../functions/handlers/invites/createInvite';
 import { runMaintenance } from '../../../functions/handlers/maintenance/runMaintenance';
 import { blockUser } from '../../../functions/handlers/safety/blockUser';
 import { endMatch } from '../../../functions/handlers/safety/endMatch';
+import { catchErrorCode } from '../../support/catchErrorCode';
 import {
   AVATAR_URL,
-  getErrorCode,
   sendText,
-  setUpConversation,
-  setUpPendingMatch,
+  createConversation,
+  createPendingMatch,
   storeActiveMatch,
 } from '../../support/matchFixtures';
-import { setUpTestServer } from '../../support/testServer';
+import { INITIAL_TIME_MS, setUpTestServer } from '../../support/testServer';
 
 const server = setUpTestServer();
-
-const NOW_MS = Date.parse('2027-01-12T12:00:00Z');
 
 function requestDeletion(user) {
   return deleteAccount(user, { confirmation: 'DELETE' });
@@ -35,7 +33,7 @@ it.each([{}, { confirmation: 'delete' }, { confirmation: 'DELETE', userId: 'othe
   async (payload) => {
     const user = await server.createUser();
 
-    expect(await getErrorCode(deleteAccount(user, payload))).toBe('invalidPayload');
+    expect(await catchErrorCode(deleteAccount(user, payload))).toBe('invalidPayload');
   },
 );
 
@@ -45,7 +43,7 @@ it('clears the profile', async () => {
   await requestDeletion(user);
 
   expect(await readUser(user)).toMatchObject({
-    deletedAt: NOW_MS,
+    deletedAt: INITIAL_TIME_MS,
     googleSub: null,
     displayName: null,
     avatarUrl: null,
@@ -65,7 +63,7 @@ it('deletes the Auth user', async () => {
 });
 
 it('returns a pending partner to an otherwise empty queue', async () => {
-  const { user, partner } = await setUpPendingMatch(server);
+  const { user, partner } = await createPendingMatch(server);
 
   await requestDeletion(user);
 
@@ -84,15 +82,15 @@ it('removes the invites', async () => {
 });
 
 it('makes the conversation read-only for the partner', async () => {
-  const { user, partner, matchId } = await setUpConversation(server);
+  const { user, partner, matchId } = await createConversation(server);
 
   await requestDeletion(user);
 
-  expect(await getErrorCode(sendText(partner, matchId))).toBe('matchEnded');
+  expect(await catchErrorCode(sendText(partner, matchId))).toBe('matchEnded');
 });
 
 it('gives the partner a copy of the shared list', async () => {
-  const { user, partner, listId } = await setUpConversation(server);
+  const { user, partner, listId } = await createConversation(server);
 
   await requestDeletion(user);
 
@@ -101,7 +99,7 @@ it('gives the partner a copy of the shared list', async () => {
 });
 
 it('removes the profile from every match, including ended ones', async () => {
-  const { user, partner, matchId } = await setUpConversation(server);
+  const { user, partner, matchId } = await createConversation(server);
   await endMatch(user, { matchId });
   await storeActiveMatch(server, [user, partner]);
 
@@ -115,7 +113,7 @@ it('removes the profile from every match, including ended ones', async () => {
 });
 
 it('removes the name from the blocks of other users', async () => {
-  const { user, partner, matchId } = await setUpConversation(server);
+  const { user, partner, matchId } = await createConversation(server);
   await blockUser(partner, { matchId });
 
   await requestDeletion(user);
@@ -124,13 +122,13 @@ it('removes the name from the blocks of other users', async () => {
 });
 
 it('keeps the first deletedAt when the request is repeated', async () => {
-  const { user } = await setUpConversation(server);
+  const { user } = await createConversation(server);
   await requestDeletion(user);
   server.clock.advanceTime(1000);
 
   await requestDeletion(user);
 
-  expect((await readUser(user)).deletedAt).toBe(NOW_MS);
+  expect((await readUser(user)).deletedAt).toBe(INITIAL_TIME_MS);
 });
 
 it('marks a caller without a profile as deleted', async () => {
@@ -138,13 +136,13 @@ it('marks a caller without a profile as deleted', async () => {
 
   await requestDeletion(user);
 
-  expect((await readUser(user)).deletedAt).toBe(NOW_MS);
+  expect((await readUser(user)).deletedAt).toBe(INITIAL_TIME_MS);
 });
 
 it('refuses a disabled user', async () => {
-  const user = await server.createUser({ disabledAt: NOW_MS });
+  const user = await server.createUser({ disabledAt: INITIAL_TIME_MS });
 
-  expect(await getErrorCode(requestDeletion(user))).toBe('accountDisabled');
+  expect(await catchErrorCode(requestDeletion(user))).toBe('accountDisabled');
 });
 
 describe('after a partial failure, runMaintenance', () => {
@@ -160,8 +158,8 @@ describe('after a partial failure, runMaintenance', () => {
   });
 
   it('ends the matches', async () => {
-    const { user, readMatch } = await setUpConversation(server);
-    await server.db.doc(`users/${user.userId}`).update({ deletedAt: NOW_MS });
+    const { user, readMatch } = await createConversation(server);
+    await server.db.doc(`users/${user.userId}`).update({ deletedAt: INITIAL_TIME_MS });
 
     await runMaintenance(server);
 

@@ -1,20 +1,19 @@
 import { deriveCopyId } from '@focus-buddy-do/functions/domain/ids';
+import { millisecondsInDay } from 'date-fns/constants';
 import { deleteAccount } from '../../../functions/handlers/account/deleteAccount';
 import { createInvite } from '../../../functions/handlers/invites/createInvite';
-import { runMaintenance } from '../../../functions/handlers/maintenance/runMaintenance';
 import { blockUser } from '../../../functions/handlers/safety/blockUser';
 import { reportMatch } from '../../../functions/handlers/safety/reportMatch';
 import {
   sendText,
-  setUpConversation,
+  createConversation,
   startCodingSearch,
   storeListTasks,
 } from '../../support/matchFixtures';
 import { setUpTestServer } from '../../support/testServer';
+import { runMaintenanceAfter } from '../maintenance/runMaintenanceAfter';
 
 const server = setUpTestServer();
-
-const DAY_MS = 86_400_000;
 
 let user, partner, matchId, listId, taskId, messageId;
 
@@ -56,13 +55,8 @@ async function storeOwnedDocuments({ db, clock, userId }) {
   return Object.keys(documentsByPath);
 }
 
-async function runMaintenanceAfter(durationMs) {
-  server.clock.advanceTime(durationMs);
-  await runMaintenance(server);
-}
-
 beforeEach(async () => {
-  ({ user, partner, matchId, listId } = await setUpConversation(server));
+  ({ user, partner, matchId, listId } = await createConversation(server));
   [taskId] = await storeListTasks(server, listId, [{ createdBy: user.userId }]);
   messageId = (await sendText(user, matchId)).message.id;
   await server.db.doc(`matches/${matchId}/timer/${user.userId}`).set({ taskTitle: 'Thesis' });
@@ -80,13 +74,13 @@ it('leaves the name only in reports, even before the purge', async () => {
 });
 
 it('does not purge before 24 hours', async () => {
-  await runMaintenanceAfter(DAY_MS - 1);
+  await runMaintenanceAfter(server, millisecondsInDay - 1);
 
   expect(await server.readDocument(`users/${user.userId}`)).toBeDefined();
 });
 
 it('leaves the uid only in shared documents, partner copies or reports', async () => {
-  await runMaintenanceAfter(DAY_MS);
+  await runMaintenanceAfter(server, millisecondsInDay);
 
   const [report] = await server.readCollection('reports');
   const expectedPaths = [
@@ -109,7 +103,7 @@ it('changes no document of the partner', async () => {
   ];
   const documentsBefore = await Promise.all(paths.map(server.readDocument));
 
-  await runMaintenanceAfter(DAY_MS);
+  await runMaintenanceAfter(server, millisecondsInDay);
 
   expect(documentsBefore).not.toContain(undefined);
   expect(await Promise.all(paths.map(server.readDocument))).toEqual(documentsBefore);
@@ -118,7 +112,7 @@ it('changes no document of the partner', async () => {
 it('leaves only reports once both members are purged', async () => {
   await deleteAccount(partner, { confirmation: 'DELETE' });
 
-  await runMaintenanceAfter(DAY_MS);
+  await runMaintenanceAfter(server, millisecondsInDay);
 
   const paths = (await scanDocuments()).map(([path]) => path);
   expect(paths).toEqual([expect.stringMatching(/^reports\//)]);

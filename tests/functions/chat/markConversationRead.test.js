@@ -1,6 +1,6 @@
 import { getUnreadCount } from '@focus-buddy-do/functions/domain/messages';
 import { markConversationRead } from '../../../functions/handlers/chat/markConversationRead';
-import { sendText, setUpConversation } from '../../support/matchFixtures';
+import { sendText, createConversation } from '../../support/matchFixtures';
 import { setUpTestServer } from '../../support/testServer';
 
 const server = setUpTestServer();
@@ -8,7 +8,9 @@ const server = setUpTestServer();
 let user, partner, matchId, readMatch;
 
 beforeEach(async () => {
-  ({ user, partner, matchId, readMatch } = await setUpConversation(server));
+  ({ user, partner, matchId, readMatch } = await createConversation(server));
+  await sendText(partner, matchId);
+  await sendText(partner, matchId);
 });
 
 async function readUnreadCount({ userId }) {
@@ -16,11 +18,6 @@ async function readUnreadCount({ userId }) {
 }
 
 const markRead = (sequenceNumber) => markConversationRead(user, { matchId, sequenceNumber });
-
-beforeEach(async () => {
-  await sendText(partner, matchId);
-  await sendText(partner, matchId);
-});
 
 it('leaves the messages after sequenceNumber unread', async () => {
   await markRead(1);

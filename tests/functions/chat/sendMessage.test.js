@@ -2,21 +2,21 @@ import { randomUUID } from 'node:crypto';
 import { getUnreadCount } from '@focus-buddy-do/functions/domain/messages';
 import { sendMessage } from '../../../functions/handlers/chat/sendMessage';
 import { endMatch } from '../../../functions/handlers/safety/endMatch';
+import { catchErrorCode } from '../../support/catchErrorCode';
 import {
-  getErrorCode,
   sendText,
-  setUpConversation,
+  createConversation,
   storeActiveMatches,
   storeRateLimitUsage,
 } from '../../support/matchFixtures';
-import { setUpTestServer } from '../../support/testServer';
+import { INITIAL_TIME_MS, setUpTestServer } from '../../support/testServer';
 
 const server = setUpTestServer();
 
 let user, partner, matchId, readMatch;
 
 beforeEach(async () => {
-  ({ user, partner, matchId, readMatch } = await setUpConversation(server));
+  ({ user, partner, matchId, readMatch } = await createConversation(server));
 });
 
 const messageId = randomUUID();
@@ -32,7 +32,7 @@ it('responds with the stored, trimmed message', async () => {
     type: 'text',
     text: 'Hi',
     sequenceNumber: 1,
-    createdAt: Date.parse('2027-01-12T12:00:00Z'),
+    createdAt: INITIAL_TIME_MS,
   });
   expect(await server.readCollection('messages')).toEqual([message]);
 });
@@ -73,7 +73,7 @@ it('confirms a repeated messageId after the match has ended', async () => {
 it('refuses the messageId of another sender', async () => {
   await sendWithFixedId(user);
 
-  expect(await getErrorCode(sendWithFixedId(partner))).toBe('notFound');
+  expect(await catchErrorCode(sendWithFixedId(partner))).toBe('notFound');
 });
 
 it.each([
@@ -81,7 +81,7 @@ it.each([
   ['2,001 letters', 'invalidPayload', 'a'.repeat(2001)],
   ['only whitespace', 'invalidPayload', ' \n '],
 ])('with %s, has the errorCode %s', async (_, expectedErrorCode, text) => {
-  expect(await getErrorCode(sendText(user, matchId, text))).toBe(expectedErrorCode);
+  expect(await catchErrorCode(sendText(user, matchId, text))).toBe(expectedErrorCode);
 });
 
 describe('after 30 messages', () => {
@@ -96,20 +96,20 @@ describe('after 30 messages', () => {
   ])('%i ms later, has the errorCode %s', async (elapsedMs, expectedErrorCode) => {
     server.clock.advanceTime(elapsedMs);
 
-    expect(await getErrorCode(sendText(user, matchId))).toBe(expectedErrorCode);
+    expect(await catchErrorCode(sendText(user, matchId))).toBe(expectedErrorCode);
   });
 
   it('limits the sender in another conversation', async () => {
     const [otherMatchId] = await storeActiveMatches(server, user, 1);
 
-    expect(await getErrorCode(sendText(user, otherMatchId))).toBe('rateLimited');
+    expect(await catchErrorCode(sendText(user, otherMatchId))).toBe('rateLimited');
   });
 
   it('does not limit the partner', async () => {
-    expect(await getErrorCode(sendText(partner, matchId))).toBeNull();
+    expect(await catchErrorCode(sendText(partner, matchId))).toBeNull();
   });
 
   it('still confirms a repeated messageId', async () => {
-    expect(await getErrorCode(sendWithFixedId(user))).toBeNull();
+    expect(await catchErrorCode(sendWithFixedId(user))).toBeNull();
   });
 });

@@ -2,9 +2,9 @@ import { acceptInvite } from '../../../functions/handlers/invites/acceptInvite';
 import { createInvite } from '../../../functions/handlers/invites/createInvite';
 import { blockUser } from '../../../functions/handlers/safety/blockUser';
 import { endMatch } from '../../../functions/handlers/safety/endMatch';
+import { catchErrorCode } from '../../support/catchErrorCode';
 import {
   createUserPair,
-  getErrorCode,
   storeActiveMatch,
   storeActiveMatches,
   storeRateLimitUsage,
@@ -20,8 +20,8 @@ beforeEach(async () => {
   ({ inviteCode } = await createInvite(inviter, { topic: 'writing' }));
 });
 
-function getAcceptErrorCode(user, code = inviteCode) {
-  return getErrorCode(acceptInvite(user, { inviteCode: code }));
+function catchAcceptErrorCode(user, code = inviteCode) {
+  return catchErrorCode(acceptInvite(user, { inviteCode: code }));
 }
 
 it('creates an active match with its shared list', async () => {
@@ -43,11 +43,11 @@ it('stores the code on the match, by which the inviter recognizes it', async () 
 it('accepts a lowercase code with spaces', async () => {
   const typedCode = [...inviteCode.toLowerCase()].join(' ');
 
-  expect(await getAcceptErrorCode(invitee, typedCode)).toBeNull();
+  expect(await catchAcceptErrorCode(invitee, typedCode)).toBeNull();
 });
 
 it('accepts a user who is not discoverable', async () => {
-  expect(await getAcceptErrorCode(await server.createUser({ discoverable: false }))).toBeNull();
+  expect(await catchAcceptErrorCode(await server.createUser({ discoverable: false }))).toBeNull();
 });
 
 it('returns the same match when the request is repeated', async () => {
@@ -57,13 +57,13 @@ it('returns the same match when the request is repeated', async () => {
 });
 
 it.each(['22222222', '', 'a/b'])('refuses the wrong code %j', async (wrongCode) => {
-  expect(await getAcceptErrorCode(invitee, wrongCode)).toBe('inviteNotFound');
+  expect(await catchAcceptErrorCode(invitee, wrongCode)).toBe('inviteNotFound');
 });
 
 it('gives the code to only one of two concurrent users', async () => {
   const users = [invitee, await server.createUser()];
 
-  const errorCodes = await Promise.all(users.map((user) => getAcceptErrorCode(user)));
+  const errorCodes = await Promise.all(users.map((user) => catchAcceptErrorCode(user)));
 
   expect(new Set(errorCodes)).toEqual(new Set([null, 'inviteUsed']));
 });
@@ -72,11 +72,11 @@ it('does not let a former partner reuse the code', async () => {
   const { matchId } = await acceptInvite(invitee, { inviteCode });
   await endMatch(inviter, { matchId });
 
-  expect(await getAcceptErrorCode(invitee)).toBe('inviteUsed');
+  expect(await catchAcceptErrorCode(invitee)).toBe('inviteUsed');
 });
 
 it('refuses the inviter', async () => {
-  expect(await getAcceptErrorCode(inviter)).toBe('ownInvite');
+  expect(await catchAcceptErrorCode(inviter)).toBe('ownInvite');
 });
 
 it.each([
@@ -85,26 +85,26 @@ it.each([
 ])('after %i ms, has the errorCode %s', async (elapsedMs, expectedErrorCode) => {
   server.clock.advanceTime(elapsedMs);
 
-  expect(await getAcceptErrorCode(invitee)).toBe(expectedErrorCode);
+  expect(await catchAcceptErrorCode(invitee)).toBe(expectedErrorCode);
 });
 
 it('refuses an active partner', async () => {
   await storeActiveMatch(server, [inviter, invitee]);
 
-  expect(await getAcceptErrorCode(invitee)).toBe('alreadyMatched');
+  expect(await catchAcceptErrorCode(invitee)).toBe('alreadyMatched');
 });
 
 it('refuses when the inviter has five active matches', async () => {
   await storeActiveMatches(server, inviter, 5);
 
-  expect(await getAcceptErrorCode(invitee)).toBe('inviterMatchLimit');
+  expect(await catchAcceptErrorCode(invitee)).toBe('inviterMatchLimit');
 });
 
 it('refuses a caller with five active matches without using the code', async () => {
   await storeActiveMatches(server, invitee, 5);
 
-  expect(await getAcceptErrorCode(invitee)).toBe('matchLimit');
-  expect(await getAcceptErrorCode(await server.createUser())).toBeNull();
+  expect(await catchAcceptErrorCode(invitee)).toBe('matchLimit');
+  expect(await catchAcceptErrorCode(await server.createUser())).toBeNull();
 });
 
 it('holds the match limit when two invites are accepted concurrently', async () => {
@@ -113,8 +113,8 @@ it('holds the match limit when two invites are accepted concurrently', async () 
   await storeActiveMatches(server, inviter, 4);
 
   const errorCodes = await Promise.all([
-    getAcceptErrorCode(invitee),
-    getAcceptErrorCode(secondInvitee, secondInvite.inviteCode),
+    catchAcceptErrorCode(invitee),
+    catchAcceptErrorCode(secondInvitee, secondInvite.inviteCode),
   ]);
 
   expect(new Set(errorCodes)).toEqual(new Set([null, 'inviterMatchLimit']));
@@ -132,19 +132,19 @@ it.each(['inviter', 'invitee'])('reports a block by the %s like a wrong code', a
 it.each(['deletedAt', 'disabledAt'])('refuses the code of an inviter with %s', async (field) => {
   await server.db.doc(`users/${inviter.userId}`).update({ [field]: server.clock.now() });
 
-  expect(await getAcceptErrorCode(invitee)).toBe('inviteNotFound');
+  expect(await catchAcceptErrorCode(invitee)).toBe('inviteNotFound');
 });
 
 it('counts a failed attempt toward the limit of ten', async () => {
   await storeRateLimitUsage(invitee, 'acceptInvite', 9);
 
-  expect(await getAcceptErrorCode(invitee, '22222222')).toBe('inviteNotFound');
-  expect(await getAcceptErrorCode(invitee)).toBe('rateLimited');
+  expect(await catchAcceptErrorCode(invitee, '22222222')).toBe('inviteNotFound');
+  expect(await catchAcceptErrorCode(invitee)).toBe('rateLimited');
 });
 
 it('allows another attempt after ten minutes', async () => {
   await storeRateLimitUsage(invitee, 'acceptInvite', 10);
   server.clock.advanceTime(600_000);
 
-  expect(await getAcceptErrorCode(invitee)).toBeNull();
+  expect(await catchAcceptErrorCode(invitee)).toBeNull();
 });

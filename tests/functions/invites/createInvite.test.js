@@ -1,5 +1,6 @@
 import { createInvite } from '../../../functions/handlers/invites/createInvite';
-import { getErrorCode, storeActiveMatches, storeRateLimitUsage } from '../../support/matchFixtures';
+import { catchErrorCode } from '../../support/catchErrorCode';
+import { storeActiveMatches, storeRateLimitUsage } from '../../support/matchFixtures';
 import { setUpTestServer } from '../../support/testServer';
 
 const server = setUpTestServer();
@@ -22,12 +23,12 @@ it('returns an expiry 24 hours ahead', () => {
 it('refuses a user with five active matches', async () => {
   await storeActiveMatches(server, inviter, 5);
 
-  expect(await getErrorCode(createInvite(inviter, { topic: 'work' }))).toBe('matchLimit');
+  expect(await catchErrorCode(createInvite(inviter, { topic: 'work' }))).toBe('matchLimit');
 });
 
 it('refuses the 21st invite of an hour', async () => {
   await storeRateLimitUsage(inviter, 'createInvite', 19);
   await createInvite(inviter, { topic: 'work' });
 
-  expect(await getErrorCode(createInvite(inviter, { topic: 'work' }))).toBe('rateLimited');
+  expect(await catchErrorCode(createInvite(inviter, { topic: 'work' }))).toBe('rateLimited');
 });

@@ -1,26 +1,20 @@
 import { createListDocument } from '@focus-buddy-do/functions/domain/lists';
 import { createTimeSessionDocument } from '@focus-buddy-do/functions/domain/timeSessions';
+import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
 import { createInvite } from '../../../functions/handlers/invites/createInvite';
 import { runMaintenance } from '../../../functions/handlers/maintenance/runMaintenance';
 import { endMatch } from '../../../functions/handlers/safety/endMatch';
 import {
   acceptMatch,
-  setUpConversation,
-  setUpPendingMatch,
+  createConversation,
+  createPendingMatch,
   startCodingSearch,
   storeListTasks,
 } from '../../support/matchFixtures';
 import { setUpTestServer } from '../../support/testServer';
+import { runMaintenanceAfter } from './runMaintenanceAfter';
 
 const server = setUpTestServer();
-
-const MINUTE_MS = 60_000;
-const DAY_MS = 86_400_000;
-
-async function runMaintenanceAfter(durationMs) {
-  server.clock.advanceTime(durationMs);
-  await runMaintenance(server);
-}
 
 async function readIds(path) {
   return (await server.db.collection(path).get()).docs.map(({ id }) => id);
@@ -28,25 +22,25 @@ async function readIds(path) {
 
 describe('searches', () => {
   it('keeps a pending match before its deadline', async () => {
-    const { readMatch } = await setUpPendingMatch(server);
+    const { readMatch } = await createPendingMatch(server);
 
-    await runMaintenanceAfter(MINUTE_MS - 1);
+    await runMaintenanceAfter(server, millisecondsInMinute - 1);
 
     expect((await readMatch()).state).toBe('pending');
   });
 
   it('ends an overdue match without hiding the outcome from a late accept', async () => {
-    const { user, matchId, readMatch } = await setUpPendingMatch(server);
+    const { user, matchId, readMatch } = await createPendingMatch(server);
 
-    await runMaintenanceAfter(MINUTE_MS);
+    await runMaintenanceAfter(server, millisecondsInMinute);
 
     expect((await readMatch()).state).toBe('ended');
     expect(await acceptMatch(user, matchId)).toEqual({ status: 'missed' });
   });
 
   it('removes only abandoned queue entries', async () => {
-    await setUpPendingMatch(server);
-    server.clock.advanceTime(10 * MINUTE_MS);
+    await createPendingMatch(server);
+    server.clock.advanceTime(10 * millisecondsInMinute);
     const searcher = await server.createUser();
     await startCodingSearch(searcher);
 
@@ -56,23 +50,23 @@ describe('searches', () => {
   });
 
   it('removes only the matches that never became active', async () => {
-    await setUpPendingMatch(server);
-    const { user, matchId } = await setUpConversation(server);
+    await createPendingMatch(server);
+    const { user, matchId } = await createConversation(server);
     await endMatch(user, { matchId });
 
-    await runMaintenanceAfter(11 * MINUTE_MS);
+    await runMaintenanceAfter(server, 11 * millisecondsInMinute);
 
     expect(await readIds('matches')).toEqual([matchId]);
   });
 });
 
 it.each([
-  [8 * DAY_MS - 1, 1],
-  [8 * DAY_MS, 0],
+  [8 * millisecondsInDay - 1, 1],
+  [8 * millisecondsInDay, 0],
 ])('%i ms after an invite is created, leaves %i invites', async (elapsedMs, expectedCount) => {
   await createInvite(await server.createUser(), { topic: 'work' });
 
-  await runMaintenanceAfter(elapsedMs);
+  await runMaintenanceAfter(server, elapsedMs);
 
   expect(await readIds('invites')).toHaveLength(expectedCount);
 });
@@ -87,7 +81,7 @@ it.each([
   await server.db.doc(`${path}/recent`).set({ [timeField]: nowMs + 1 });
   await server.db.doc(`${path}/unset`).set({ [timeField]: null });
 
-  await runMaintenanceAfter(30 * DAY_MS);
+  await runMaintenanceAfter(server, 30 * millisecondsInDay);
 
   expect(await readIds(path)).toEqual(['recent', 'unset']);
 });
@@ -125,13 +119,13 @@ it('stops a time session after 12 hours', async () => {
   });
   await server.db.doc('timeSessions/session-1').set(session);
 
-  await runMaintenanceAfter(DAY_MS / 2);
+  await runMaintenanceAfter(server, millisecondsInDay / 2);
 
   expect((await server.readDocument('timeSessions/session-1')).state).toBe('stopped');
 });
 
 it('completes an interrupted split', async () => {
-  const { user, matchId, listId } = await setUpConversation(server);
+  const { user, matchId, listId } = await createConversation(server);
   await endMatch(user, { matchId });
   await storeListTasks(server, listId, [{}]);
   await server.db.doc(`matches/${matchId}`).update({ isSplitIncomplete: true });

@@ -1,6 +1,6 @@
 import { cancelSearch } from '../../../functions/handlers/matching/cancelSearch';
 import { pollSearch } from '../../../functions/handlers/matching/pollSearch';
-import { acceptMatch, createSearcher, setUpPendingMatch } from '../../support/matchFixtures';
+import { acceptMatch, createSearcher, createPendingMatch } from '../../support/matchFixtures';
 import { setUpTestServer } from '../../support/testServer';
 
 const server = setUpTestServer();
@@ -19,7 +19,7 @@ it('succeeds without a search', async () => {
 });
 
 it('returns a pending partner to the queue', async () => {
-  const { user, partner } = await setUpPendingMatch(server);
+  const { user, partner } = await createPendingMatch(server);
 
   await cancelSearch(user, {});
 
@@ -27,7 +27,7 @@ it('returns a pending partner to the queue', async () => {
 });
 
 it('leaves a match that has become active', async () => {
-  const { user, partner, matchId, readMatch } = await setUpPendingMatch(server);
+  const { user, partner, matchId, readMatch } = await createPendingMatch(server);
   await acceptMatch(user, matchId);
   await acceptMatch(partner, matchId);
 

@@ -6,13 +6,13 @@ import {
   AVATAR_URL,
   createUserPair,
   createUsers,
-  setUpConversation,
-  setUpPendingMatch,
+  createConversation,
+  createPendingMatch,
   startCodingSearch,
   storeActiveMatch,
   storeActiveMatches,
 } from '../../support/matchFixtures';
-import { setUpTestServer } from '../../support/testServer';
+import { INITIAL_TIME_MS, setUpTestServer } from '../../support/testServer';
 
 const server = setUpTestServer();
 
@@ -24,18 +24,18 @@ async function startSearchInTimezone(timezone) {
 it('reports a first searcher as searching since now', async () => {
   expect(await startCodingSearch(await server.createUser())).toEqual({
     status: 'searching',
-    enqueuedAt: Date.parse('2027-01-12T12:00:00Z'),
+    enqueuedAt: INITIAL_TIME_MS,
   });
 });
 
 it('pairs two searchers on one topic at once', async () => {
-  const { user, matchId } = await setUpPendingMatch(server);
+  const { user, matchId } = await createPendingMatch(server);
 
   expect(await pollSearch(user, {})).toEqual({ status: 'pending', matchId });
 });
 
 it('copies only the public profile fields onto the match', async () => {
-  const { user, partner, readMatch } = await setUpPendingMatch(server);
+  const { user, partner, readMatch } = await createPendingMatch(server);
 
   expect((await readMatch()).profiles).toEqual({
     [user.userId]: { displayName: 'Maya', avatarUrl: AVATAR_URL, topics: ['study'] },
@@ -65,7 +65,7 @@ it.each([
   ['the blocker to the blocked user', 'user', 'partner'],
   ['the blocked user to the blocker', 'partner', 'user'],
 ])('does not offer %s', async (_, firstRole, secondRole) => {
-  const conversation = await setUpConversation(server);
+  const conversation = await createConversation(server);
   await blockUser(conversation.user, { matchId: conversation.matchId });
   await startCodingSearch(conversation[firstRole]);
 
@@ -73,14 +73,14 @@ it.each([
 });
 
 it('does not offer an active partner', async () => {
-  const { user, partner } = await setUpConversation(server);
+  const { user, partner } = await createConversation(server);
   await startCodingSearch(partner);
 
   expect((await startCodingSearch(user)).status).toBe('searching');
 });
 
 it('offers a former partner', async () => {
-  const { user, partner, matchId } = await setUpConversation(server);
+  const { user, partner, matchId } = await createConversation(server);
   await endMatch(user, { matchId });
   await startCodingSearch(partner);
 

@@ -1,5 +1,5 @@
 import { pollSearch } from '../../../functions/handlers/matching/pollSearch';
-import { createSearcher, setUpPendingMatch, startCodingSearch } from '../../support/matchFixtures';
+import { createSearcher, createPendingMatch, startCodingSearch } from '../../support/matchFixtures';
 import { setUpTestServer } from '../../support/testServer';
 
 const server = setUpTestServer();
@@ -32,7 +32,7 @@ it('does not keep an entry on offer beyond its search deadline', async () => {
 });
 
 it('ends the pending match of a user who is no longer discoverable', async () => {
-  const { user, readMatch } = await setUpPendingMatch(server);
+  const { user, readMatch } = await createPendingMatch(server);
   await server.db.doc(`users/${user.userId}`).update({ discoverable: false });
 
   await pollSearch(user, {});

@@ -5,21 +5,21 @@ import { pollSearch } from '../../../functions/handlers/matching/pollSearch';
 import { respondToMatch } from '../../../functions/handlers/matching/respondToMatch';
 import {
   acceptMatch,
-  setUpPendingMatch,
+  createPendingMatch,
   startCodingSearch,
   storeActiveMatch,
   storeActiveMatches,
 } from '../../support/matchFixtures';
-import { setUpTestServer } from '../../support/testServer';
+import { INITIAL_TIME_MS, setUpTestServer } from '../../support/testServer';
 
 const server = setUpTestServer();
 
-const REQUEUED_STATE = { status: 'searching', enqueuedAt: Date.parse('2027-01-12T12:00:00Z') };
+const REQUEUED_STATE = { status: 'searching', enqueuedAt: INITIAL_TIME_MS };
 
 let user, partner, matchId, readMatch;
 
 beforeEach(async () => {
-  ({ user, partner, matchId, readMatch } = await setUpPendingMatch(server));
+  ({ user, partner, matchId, readMatch } = await createPendingMatch(server));
 });
 
 function skipMatch(member) {

@@ -1,9 +1,9 @@
 import { pollSearch } from '../../../functions/handlers/matching/pollSearch';
 import { startSearch } from '../../../functions/handlers/matching/startSearch';
+import { catchErrorCode } from '../../support/catchErrorCode';
 import {
   createSearcher,
-  getErrorCode,
-  setUpPendingMatch,
+  createPendingMatch,
   startCodingSearch,
   storeActiveMatches,
 } from '../../support/matchFixtures';
@@ -14,7 +14,7 @@ const server = setUpTestServer();
 it('refuses a user who is not discoverable', async () => {
   const user = await server.createUser({ discoverable: false });
 
-  expect(await getErrorCode(startCodingSearch(user))).toBe('notDiscoverable');
+  expect(await catchErrorCode(startCodingSearch(user))).toBe('notDiscoverable');
 });
 
 it.each([
@@ -24,17 +24,17 @@ it.each([
   const user = await server.createUser();
   await storeActiveMatches(server, user, matchCount);
 
-  expect(await getErrorCode(startCodingSearch(user))).toBe(expectedErrorCode);
+  expect(await catchErrorCode(startCodingSearch(user))).toBe(expectedErrorCode);
 });
 
 it('keeps the pending match when the request is repeated', async () => {
-  const { user, matchId } = await setUpPendingMatch(server);
+  const { user, matchId } = await createPendingMatch(server);
 
   expect(await startCodingSearch(user)).toEqual({ status: 'pending', matchId });
 });
 
 it('returns the pending partner to the queue when the topic changes', async () => {
-  const { user, partner } = await setUpPendingMatch(server);
+  const { user, partner } = await createPendingMatch(server);
 
   await startSearch(user, { topic: 'writing' });
 

@@ -3,7 +3,8 @@ import { promisify } from 'node:util';
 import { disableUser } from '../../../scripts/moderation/disableUser.mjs';
 import { closeReport, readOpenReports } from '../../../scripts/moderation/reports.mjs';
 import { reportMatch } from '../../../functions/handlers/safety/reportMatch';
-import { getErrorCode, setUpConversation, startCodingSearch } from '../../support/matchFixtures';
+import { catchErrorCode } from '../../support/catchErrorCode';
+import { createConversation, startCodingSearch } from '../../support/matchFixtures';
 import { setUpTestServer } from '../../support/testServer';
 
 const server = setUpTestServer();
@@ -11,7 +12,12 @@ const server = setUpTestServer();
 let reporter, reportedUser, matchId, readMatch, reportId;
 
 beforeEach(async () => {
-  ({ user: reporter, partner: reportedUser, matchId, readMatch } = await setUpConversation(server));
+  ({
+    user: reporter,
+    partner: reportedUser,
+    matchId,
+    readMatch,
+  } = await createConversation(server));
   await server.auth.createUser({ uid: reportedUser.userId });
   await reportMatch(reporter, { matchId, reason: 'Spam' });
   [{ id: reportId }] = await server.readCollection('reports');
@@ -71,7 +77,7 @@ describe('disableUser', () => {
   it('makes callables refuse an ID token that has not expired', async () => {
     await disableReportedUser();
 
-    expect(await getErrorCode(startCodingSearch(reportedUser))).toBe('accountDisabled');
+    expect(await catchErrorCode(startCodingSearch(reportedUser))).toBe('accountDisabled');
   });
 
   it('ends the search', async () => {

@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { deriveCopyId } from '@focus-buddy-do/functions/domain/ids';
+import { catchErrorCode } from '../../support/catchErrorCode';
 import { setUpTestServer } from '../../support/testServer';
-import { createDevice, createUserDevice } from './testDevice';
+import { createDevice, createUserDevice } from './mutationDevice';
 import { createPartners } from './testPartners';
 
 const server = setUpTestServer();
@@ -92,15 +93,11 @@ it('throws when userId is not the caller', async () => {
 it('throws for a deleted caller', async () => {
   const device = await createUserDevice(server, { deletedAt: 1 });
 
-  await expect(device.createList()).rejects.toMatchObject({
-    details: { errorCode: 'accountDeleted' },
-  });
+  expect(await catchErrorCode(device.createList())).toBe('accountDeleted');
 });
 
 it('throws for a caller without a profile', async () => {
   const device = createDevice(server, { ...server, userId: 'someone' });
 
-  await expect(device.createList()).rejects.toMatchObject({
-    details: { errorCode: 'profileMissing' },
-  });
+  expect(await catchErrorCode(device.createList())).toBe('profileMissing');
 });

@@ -1,7 +1,7 @@
 import { GrpcStatus } from 'firebase-admin/firestore';
-import { getErrorCode } from '../../support/matchFixtures';
+import { catchErrorCode } from '../../support/catchErrorCode';
 import { setUpTestServer } from '../../support/testServer';
-import { createUserDevice } from './testDevice';
+import { createUserDevice } from './mutationDevice';
 import { createPartners } from './testPartners';
 
 jest.mock('firebase-functions/logger');
@@ -12,7 +12,7 @@ it('refuses a batch that fails on inconsistent data with batchFailed', async () 
   const { alice, matchId, taskId } = await createPartners(server);
   await server.db.doc(`matches/${matchId}`).delete();
 
-  expect(await getErrorCode(alice.completeTask(taskId))).toBe('batchFailed');
+  expect(await catchErrorCode(alice.completeTask(taskId))).toBe('batchFailed');
 });
 
 it.each([

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { millisecondsInDay } from 'date-fns/constants';
-import { setUpTestServer } from '../../support/testServer';
-import { createDevice, createTaskOwner } from './testDevice';
+import { INITIAL_TIME_MS, setUpTestServer } from '../../support/testServer';
+import { createDevice, createTaskOwner } from './mutationDevice';
 
 const server = setUpTestServer();
 
@@ -127,7 +127,7 @@ describe('an edit against a delete', () => {
     expect(await tablet.updateTask(taskId, { title: 'Later' })).toMatchObject({
       status: 'rejected',
       errorCode: 'deleted',
-      document: { title: 'Read ch. 3', deletedAt: Date.parse('2027-01-12T12:00:00Z') },
+      document: { title: 'Read ch. 3', deletedAt: INITIAL_TIME_MS },
     });
   });
 

@@ -1,11 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { storeListTasks } from '../../support/matchFixtures';
-import { setUpTestServer } from '../../support/testServer';
-import { createTaskOwner } from './testDevice';
+import { INITIAL_TIME_MS, setUpTestServer } from '../../support/testServer';
+import { createTaskOwner } from './mutationDevice';
 
 const server = setUpTestServer();
-
-const NOW_MS = Date.parse('2027-01-12T12:00:00Z');
 
 let device;
 let listId;
@@ -99,7 +97,10 @@ describe('restoreTask', () => {
 
     const result = await device.sendMutation('restoreTask', taskId);
 
-    expect(result).toMatchObject({ errorCode: 'deleted', document: { deletedAt: NOW_MS } });
+    expect(result).toMatchObject({
+      errorCode: 'deleted',
+      document: { deletedAt: INITIAL_TIME_MS },
+    });
   });
 });
 
@@ -110,7 +111,7 @@ it.each(['deleteTask', 'deleteList'])('changes nothing for a second %s', async (
 
   expect(await device.sendMutation(type, targetId)).toMatchObject({
     status: 'applied',
-    document: { deletedAt: NOW_MS, revision: 2 },
+    document: { deletedAt: INITIAL_TIME_MS, revision: 2 },
   });
 });
 
@@ -128,7 +129,7 @@ describe('deleteList', () => {
 
     await device.sendMutation('deleteList', listId);
 
-    const tombstones = Array(501).fill({ deletedAt: NOW_MS, syncedAt: expect.anything() });
+    const tombstones = Array(501).fill({ deletedAt: INITIAL_TIME_MS, syncedAt: expect.anything() });
     expect(await server.readCollection('tasks')).toMatchObject(tombstones);
   });
 
@@ -138,7 +139,7 @@ describe('deleteList', () => {
       device.createMutation('deleteList', listId),
     ]);
 
-    expect(document).toMatchObject({ deletedAt: NOW_MS, revision: 2 });
+    expect(document).toMatchObject({ deletedAt: INITIAL_TIME_MS, revision: 2 });
     expect((await server.readDocument(`tasks/${taskId}`)).revision).toBe(2);
   });
 
@@ -147,7 +148,7 @@ describe('deleteList', () => {
 
     await device.sendBatch([mutation]);
 
-    expect((await server.readDocument(`tasks/${taskId}`)).deletedAt).toBe(NOW_MS);
+    expect((await server.readDocument(`tasks/${taskId}`)).deletedAt).toBe(INITIAL_TIME_MS);
   });
 
   it('rejects an edit of a task that is not tombstoned yet', async () => {

@@ -1,6 +1,6 @@
 import { deriveNextOccurrenceId } from '@focus-buddy-do/functions/domain/ids';
 import { setUpTestServer } from '../../support/testServer';
-import { createDevice, createTaskOwner } from './testDevice';
+import { createDevice, createTaskOwner } from './mutationDevice';
 import { createPartners } from './testPartners';
 
 const server = setUpTestServer();

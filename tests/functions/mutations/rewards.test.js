@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { setUpTestServer } from '../../support/testServer';
-import { createTaskOwner } from './testDevice';
+import { createTaskOwner } from './mutationDevice';
 
 const server = setUpTestServer();
 

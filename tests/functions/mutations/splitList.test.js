@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { deriveCopyId } from '@focus-buddy-do/functions/domain/ids';
-import { setUpTestServer } from '../../support/testServer';
+import { INITIAL_TIME_MS, setUpTestServer } from '../../support/testServer';
 import { createPartners } from './testPartners';
 
 const server = setUpTestServer();
@@ -49,7 +49,7 @@ describe('a mutation queued before the split', () => {
 
     expect(document).toMatchObject({
       id: deriveCopyId(taskId, bob.userId),
-      deletedAt: Date.parse('2027-01-12T12:00:00Z'),
+      deletedAt: INITIAL_TIME_MS,
     });
   });
 

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { setUpTestServer } from '../../support/testServer';
-import { createDevice, createTaskOwner } from './testDevice';
+import { createDevice, createTaskOwner } from './mutationDevice';
 
 const server = setUpTestServer();
 

@@ -1,6 +1,6 @@
 import { addCalendarDays } from '@focus-buddy-do/functions/domain/calendarDates';
 import { setUpTestServer } from '../../support/testServer';
-import { createTaskOwner } from './testDevice';
+import { createTaskOwner } from './mutationDevice';
 
 const server = setUpTestServer();
 

@@ -1,6 +1,6 @@
 import { closeMatch } from '../../../functions/handlers/safety/closeMatch';
 import { storeActiveMatch } from '../../support/matchFixtures';
-import { createUserDevice } from './testDevice';
+import { createUserDevice } from './mutationDevice';
 
 /** Returns the devices of two users in an active match whose shared list has one task by Alice. */
 export async function createPartners(server, { aliceFields, taskFields } = {}) {

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { setUpTestServer } from '../../support/testServer';
-import { createTaskOwner, createUserDevice } from './testDevice';
+import { createTaskOwner, createUserDevice } from './mutationDevice';
 
 const server = setUpTestServer();
 

@@ -1,5 +1,6 @@
 import { createProfile } from '../../../functions/handlers/profile/createProfile';
-import { setUpTestServer } from '../../support/testServer';
+import { catchErrorCode } from '../../support/catchErrorCode';
+import { INITIAL_TIME_MS, setUpTestServer } from '../../support/testServer';
 
 const server = setUpTestServer();
 
@@ -28,7 +29,7 @@ it('responds with the initial user document', async () => {
       bestStreak: 0,
       lastStreakDate: null,
       focusSecTotal: 0,
-      createdAt: Date.parse('2027-01-12T12:00:00Z'),
+      createdAt: INITIAL_TIME_MS,
       deletedAt: null,
       disabledAt: null,
       revision: 1,
@@ -53,15 +54,13 @@ it('changes nothing on a repeated call', async () => {
 it('refuses a deleted user', async () => {
   const context = await server.createUser({ deletedAt: 1 });
 
-  await expect(createProfile(context, PROFILE)).rejects.toMatchObject({
-    details: { errorCode: 'accountDeleted' },
-  });
+  expect(await catchErrorCode(createProfile(context, PROFILE))).toBe('accountDeleted');
 });
 
 it('refuses a token without a Google identity', async () => {
-  await expect(createProfile(createContext({}), PROFILE)).rejects.toMatchObject({
-    details: { errorCode: 'googleAccountRequired' },
-  });
+  expect(await catchErrorCode(createProfile(createContext({}), PROFILE))).toBe(
+    'googleAccountRequired',
+  );
 });
 
 it.each([

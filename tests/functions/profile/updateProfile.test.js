@@ -1,6 +1,6 @@
 import { startSearch } from '../../../functions/handlers/matching/startSearch';
 import { setUpTestServer } from '../../support/testServer';
-import { createDevice, createUserDevice } from '../mutations/testDevice';
+import { createDevice, createUserDevice } from '../mutations/mutationDevice';
 import { createPartners } from '../mutations/testPartners';
 
 const server = setUpTestServer();

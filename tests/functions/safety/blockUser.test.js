@@ -3,21 +3,19 @@ import { pollSearch } from '../../../functions/handlers/matching/pollSearch';
 import { blockUser } from '../../../functions/handlers/safety/blockUser';
 import { endMatch } from '../../../functions/handlers/safety/endMatch';
 import {
-  setUpConversation,
+  createConversation,
   startCodingSearch,
   storeActiveMatch,
   storeActiveMatches,
 } from '../../support/matchFixtures';
-import { setUpTestServer } from '../../support/testServer';
+import { INITIAL_TIME_MS, setUpTestServer } from '../../support/testServer';
 
 const server = setUpTestServer();
-
-const NOW_MS = Date.parse('2027-01-12T12:00:00Z');
 
 let user, partner, matchId, readMatch;
 
 beforeEach(async () => {
-  ({ user, partner, matchId, readMatch } = await setUpConversation(server));
+  ({ user, partner, matchId, readMatch } = await createConversation(server));
 });
 
 it('stores one block when the request is repeated', async () => {
@@ -30,7 +28,7 @@ it('stores one block when the request is repeated', async () => {
       blockerId: user.userId,
       blockedId: partner.userId,
       blockedDisplayName: 'Jonas',
-      createdAt: NOW_MS,
+      createdAt: INITIAL_TIME_MS,
     },
   ]);
 });

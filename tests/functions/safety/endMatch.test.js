@@ -1,17 +1,15 @@
 import { randomUUID } from 'node:crypto';
 import { deriveCopyId } from '@focus-buddy-do/functions/domain/ids';
 import { endMatch } from '../../../functions/handlers/safety/endMatch';
-import { setUpConversation, storeListTasks } from '../../support/matchFixtures';
-import { setUpTestServer } from '../../support/testServer';
+import { createConversation, storeListTasks } from '../../support/matchFixtures';
+import { INITIAL_TIME_MS, setUpTestServer } from '../../support/testServer';
 
 const server = setUpTestServer();
-
-const NOW_MS = Date.parse('2027-01-12T12:00:00Z');
 
 let user, partner, matchId, listId, readMatch;
 
 beforeEach(async () => {
-  ({ user, partner, matchId, listId, readMatch } = await setUpConversation(server));
+  ({ user, partner, matchId, listId, readMatch } = await createConversation(server));
 });
 
 function getCopyPath(collection, id, { userId }) {
@@ -29,7 +27,7 @@ async function countLiveTasks(id) {
 it('ends the match', async () => {
   await endMatch(user, { matchId });
 
-  expect(await readMatch()).toMatchObject({ state: 'ended', endedAt: NOW_MS });
+  expect(await readMatch()).toMatchObject({ state: 'ended', endedAt: INITIAL_TIME_MS });
 });
 
 it('removes the avatars from the profiles', async () => {
@@ -57,7 +55,12 @@ it('leaves tombstones that both members can read', async () => {
   await endMatch(user, { matchId });
 
   const memberIds = [user.userId, partner.userId];
-  const tombstone = { deletedAt: NOW_MS, splitAt: NOW_MS, memberIds, revision: 2 };
+  const tombstone = {
+    deletedAt: INITIAL_TIME_MS,
+    splitAt: INITIAL_TIME_MS,
+    memberIds,
+    revision: 2,
+  };
   expect(await server.readDocument(`lists/${listId}`)).toMatchObject(tombstone);
   expect(await server.readDocument(`tasks/${taskId}`)).toMatchObject(tombstone);
 });
@@ -115,7 +118,7 @@ it('links a copied repeating task to the copy of its next occurrence', async () 
 });
 
 it('does not copy a deleted task', async () => {
-  const [taskId] = await storeListTasks(server, listId, [{ deletedAt: NOW_MS }]);
+  const [taskId] = await storeListTasks(server, listId, [{ deletedAt: INITIAL_TIME_MS }]);
 
   await endMatch(user, { matchId });
 

@@ -1,18 +1,14 @@
 import { reportMatch } from '../../../functions/handlers/safety/reportMatch';
-import {
-  getErrorCode,
-  sendText,
-  setUpConversation,
-  storeRateLimitUsage,
-} from '../../support/matchFixtures';
-import { setUpTestServer } from '../../support/testServer';
+import { catchErrorCode } from '../../support/catchErrorCode';
+import { sendText, createConversation, storeRateLimitUsage } from '../../support/matchFixtures';
+import { INITIAL_TIME_MS, setUpTestServer } from '../../support/testServer';
 
 const server = setUpTestServer();
 
 let user, partner, matchId, readMatch;
 
 beforeEach(async () => {
-  ({ user, partner, matchId, readMatch } = await setUpConversation(server));
+  ({ user, partner, matchId, readMatch } = await createConversation(server));
 });
 
 function submitReport(reason = 'Spam') {
@@ -34,7 +30,7 @@ it('stores an open report with its evidence', async () => {
       reason: 'Spam',
       messages: [message],
       status: 'open',
-      createdAt: Date.parse('2027-01-12T12:00:00Z'),
+      createdAt: INITIAL_TIME_MS,
       closedAt: null,
     },
   ]);
@@ -68,12 +64,12 @@ it.each([
   [500, null],
   [501, 'invalidPayload'],
 ])('with a reason of %i characters, has the errorCode %s', async (length, expectedErrorCode) => {
-  expect(await getErrorCode(submitReport('a'.repeat(length)))).toBe(expectedErrorCode);
+  expect(await catchErrorCode(submitReport('a'.repeat(length)))).toBe(expectedErrorCode);
 });
 
 it('refuses the 11th report of an hour', async () => {
   await storeRateLimitUsage(user, 'reportMatch', 9);
   await submitReport();
 
-  expect(await getErrorCode(submitReport())).toBe('rateLimited');
+  expect(await catchErrorCode(submitReport())).toBe('rateLimited');
 });

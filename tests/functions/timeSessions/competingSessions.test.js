@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { setUpTestServer } from '../../support/testServer';
-import { createDevice, createTaskOwner } from '../mutations/testDevice';
+import { createDevice, createTaskOwner } from '../mutations/mutationDevice';
 import { createSessionClient, readFocusTime } from './testSessions';
 
 const server = setUpTestServer();

@@ -1,6 +1,6 @@
 import { stopExpiredSessions } from '../../../functions/handlers/timeSessions/stopExpiredSessions';
 import { setUpTestServer } from '../../support/testServer';
-import { createTaskOwner } from '../mutations/testDevice';
+import { createTaskOwner } from '../mutations/mutationDevice';
 import { createSessionClient, readFocusTime } from './testSessions';
 
 const server = setUpTestServer();

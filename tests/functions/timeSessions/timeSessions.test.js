@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { deriveCopyId } from '@focus-buddy-do/functions/domain/ids';
 import { setUpTestServer } from '../../support/testServer';
-import { createDevice, createTaskOwner } from '../mutations/testDevice';
+import { createDevice, createTaskOwner } from '../mutations/mutationDevice';
 import { createPartners } from '../mutations/testPartners';
 import { createSessionClient, readFocusTime } from './testSessions';
 

@@ -1,4 +1,5 @@
 import { assignWallSlot } from '../../../functions/handlers/wall/assignWallSlot';
+import { catchErrorCode } from '../../support/catchErrorCode';
 import { setUpTestServer } from '../../support/testServer';
 import {
   readOccupiedSlots,
@@ -102,45 +103,30 @@ it('refuses a request without slotIndex on a full wall', async () => {
   await fillSlots([...Array(12).keys()]);
   const buildId = await storeFinishedBuild(user);
 
-  await expect(assignWallSlot(user, { buildId })).rejects.toHaveProperty(
-    'details.errorCode',
-    'wallFull',
-  );
+  expect(await catchErrorCode(assignWallSlot(user, { buildId }))).toBe('wallFull');
 });
 
 it('refuses an unfinished build', async () => {
   const buildId = await storeBuild(user, { placedTiles: [0, 1, 2] });
 
-  await expect(assignWallSlot(user, { buildId })).rejects.toHaveProperty(
-    'details.errorCode',
-    'buildUnfinished',
-  );
+  expect(await catchErrorCode(assignWallSlot(user, { buildId }))).toBe('buildUnfinished');
 });
 
 it("refuses another user's build", async () => {
   const buildId = await storeFinishedBuild(await server.createUser());
 
-  await expect(assignWallSlot(user, { buildId })).rejects.toHaveProperty(
-    'details.errorCode',
-    'notFound',
-  );
+  expect(await catchErrorCode(assignWallSlot(user, { buildId }))).toBe('notFound');
 });
 
 it('refuses a deleted user', async () => {
   const deletedUser = await server.createUser({ deletedAt: 1 });
   const buildId = await storeFinishedBuild(deletedUser);
 
-  await expect(assignWallSlot(deletedUser, { buildId })).rejects.toHaveProperty(
-    'details.errorCode',
-    'accountDeleted',
-  );
+  expect(await catchErrorCode(assignWallSlot(deletedUser, { buildId }))).toBe('accountDeleted');
 });
 
 it.each([-1, 12, 1.5])('refuses slotIndex %p', async (slotIndex) => {
   const buildId = await storeFinishedBuild(user);
 
-  await expect(assignWallSlot(user, { buildId, slotIndex })).rejects.toHaveProperty(
-    'details.errorCode',
-    'invalidPayload',
-  );
+  expect(await catchErrorCode(assignWallSlot(user, { buildId, slotIndex }))).toBe('invalidPayload');
 });

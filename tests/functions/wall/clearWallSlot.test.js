@@ -1,5 +1,6 @@
 import { assignWallSlot } from '../../../functions/handlers/wall/assignWallSlot';
 import { clearWallSlot } from '../../../functions/handlers/wall/clearWallSlot';
+import { catchErrorCode } from '../../support/catchErrorCode';
 import { setUpTestServer } from '../../support/testServer';
 import { readOccupiedSlots, storeHungBuild } from './wallFixtures';
 
@@ -47,15 +48,9 @@ it("leaves another user's slot unchanged", async () => {
 it('refuses a deleted user', async () => {
   const deletedUser = await server.createUser({ deletedAt: 1 });
 
-  await expect(clearWallSlot(deletedUser, { slotIndex: 0 })).rejects.toHaveProperty(
-    'details.errorCode',
-    'accountDeleted',
-  );
+  expect(await catchErrorCode(clearWallSlot(deletedUser, { slotIndex: 0 }))).toBe('accountDeleted');
 });
 
 it('refuses a payload without slotIndex', async () => {
-  await expect(clearWallSlot(user, {})).rejects.toHaveProperty(
-    'details.errorCode',
-    'invalidPayload',
-  );
+  expect(await catchErrorCode(clearWallSlot(user, {}))).toBe('invalidPayload');
 });

@@ -1,12 +1,13 @@
 import { randomUUID } from 'node:crypto';
 import { placeTile } from '../../../functions/handlers/wall/placeTile';
+import { catchErrorCode } from '../../support/catchErrorCode';
 import { setUpTestServer } from '../../support/testServer';
 import { storeBuild, storePoster } from './wallFixtures';
 
 const server = setUpTestServer();
 
 /** Stores a user with a 2×2 build at 2 Blocks a tile. */
-async function setUpBuild(userFields, buildFields) {
+async function createBuildOwner(userFields, buildFields) {
   const user = await server.createUser({ blocksBalance: 10, blocksEarnedTotal: 10, ...userFields });
   const buildId = await storeBuild(user, buildFields);
   return {
@@ -19,7 +20,7 @@ async function setUpBuild(userFields, buildFields) {
 }
 
 it('stores the placed tile', async () => {
-  const { requestTile, readBuild } = await setUpBuild();
+  const { requestTile, readBuild } = await createBuildOwner();
 
   await requestTile(2);
 
@@ -31,7 +32,7 @@ it('stores the placed tile', async () => {
 });
 
 it('debits tileCost from the balance only', async () => {
-  const { requestTile, readUser } = await setUpBuild();
+  const { requestTile, readUser } = await createBuildOwner();
 
   await requestTile(0);
 
@@ -39,7 +40,7 @@ it('debits tileCost from the balance only', async () => {
 });
 
 it('records the debit in the ledger', async () => {
-  const { requestTile, user, buildId } = await setUpBuild();
+  const { requestTile, user, buildId } = await createBuildOwner();
 
   await requestTile(0);
 
@@ -49,7 +50,7 @@ it('records the debit in the ledger', async () => {
 });
 
 it('returns the changed documents at their new revisions', async () => {
-  const { requestTile } = await setUpBuild();
+  const { requestTile } = await createBuildOwner();
 
   expect(await requestTile(1)).toMatchObject({
     build: { placedTiles: [1], revision: 2 },
@@ -58,7 +59,7 @@ it('returns the changed documents at their new revisions', async () => {
 });
 
 it.each(['syncedAt', 'fieldEdits'])('omits %s from the returned user', async (field) => {
-  const { requestTile } = await setUpBuild({ fieldEdits: {} });
+  const { requestTile } = await createBuildOwner({ fieldEdits: {} });
 
   const firstResponse = await requestTile(0);
   const replayResponse = await requestTile(0);
@@ -68,7 +69,7 @@ it.each(['syncedAt', 'fieldEdits'])('omits %s from the returned user', async (fi
 });
 
 it('finishes the build with its last tile', async () => {
-  const { requestTile, readBuild } = await setUpBuild({}, { placedTiles: [3, 0, 2] });
+  const { requestTile, readBuild } = await createBuildOwner({}, { placedTiles: [3, 0, 2] });
   server.clock.setTime('2027-01-13T08:00:00Z');
 
   await requestTile(1);
@@ -80,14 +81,14 @@ it('finishes the build with its last tile', async () => {
 });
 
 it('refuses a tile that costs more than the balance', async () => {
-  const { requestTile, readUser } = await setUpBuild({ blocksBalance: 1 });
+  const { requestTile, readUser } = await createBuildOwner({ blocksBalance: 1 });
 
-  await expect(requestTile(0)).rejects.toHaveProperty('details.errorCode', 'insufficientBalance');
+  expect(await catchErrorCode(requestTile(0))).toBe('insufficientBalance');
   expect(await readUser()).toHaveProperty('blocksBalance', 1);
 });
 
 it('accepts a replay of the last tile after it emptied the balance', async () => {
-  const { requestTile } = await setUpBuild({ blocksBalance: 2 }, { placedTiles: [0, 1, 2] });
+  const { requestTile } = await createBuildOwner({ blocksBalance: 2 }, { placedTiles: [0, 1, 2] });
   await requestTile(3);
 
   expect(await requestTile(3)).toMatchObject({
@@ -97,7 +98,7 @@ it('accepts a replay of the last tile after it emptied the balance', async () =>
 });
 
 it('keeps the copied terms after the operator changes the poster', async () => {
-  const { requestTile } = await setUpBuild({}, { placedTiles: [0, 1, 2] });
+  const { requestTile } = await createBuildOwner({}, { placedTiles: [0, 1, 2] });
   await storePoster(server, { cols: 4, tileCost: 9, active: false });
 
   expect(await requestTile(3)).toMatchObject({
@@ -108,7 +109,7 @@ it('keeps the copied terms after the operator changes the poster', async () => {
 
 describe('concurrent requests', () => {
   it('charges once for the same tile', async () => {
-    const { requestTile, readUser } = await setUpBuild();
+    const { requestTile, readUser } = await createBuildOwner();
 
     await Promise.all([0, 0].map(requestTile));
 
@@ -116,7 +117,7 @@ describe('concurrent requests', () => {
   });
 
   it('places every distinct tile', async () => {
-    const { requestTile, readBuild } = await setUpBuild();
+    const { requestTile, readBuild } = await createBuildOwner();
 
     await Promise.all([0, 3].map(requestTile));
 
@@ -124,7 +125,7 @@ describe('concurrent requests', () => {
   });
 
   it('never spends more than the balance', async () => {
-    const { requestTile, readUser, readBuild } = await setUpBuild({ blocksBalance: 5 });
+    const { requestTile, readUser, readBuild } = await createBuildOwner({ blocksBalance: 5 });
 
     await Promise.allSettled([0, 1, 2, 3].map(requestTile));
 
@@ -138,31 +139,28 @@ describe('concurrent requests', () => {
 });
 
 it.each([-1, 4, 0.5, '1', undefined])('refuses tileIndex %p', async (tileIndex) => {
-  const { requestTile } = await setUpBuild();
+  const { requestTile } = await createBuildOwner();
 
-  await expect(requestTile(tileIndex)).rejects.toHaveProperty(
-    'details.errorCode',
-    'invalidPayload',
-  );
+  expect(await catchErrorCode(requestTile(tileIndex))).toBe('invalidPayload');
 });
 
 it("refuses another user's build", async () => {
-  const { buildId } = await setUpBuild();
+  const { buildId } = await createBuildOwner();
   const otherUser = await server.createUser({ blocksBalance: 10 });
 
   const request = placeTile(otherUser, { buildId, tileIndex: 0 });
 
-  await expect(request).rejects.toHaveProperty('details.errorCode', 'notFound');
+  expect(await catchErrorCode(request)).toBe('notFound');
 });
 
 it('refuses an unknown build', async () => {
   const request = placeTile(await server.createUser(), { buildId: randomUUID(), tileIndex: 0 });
 
-  await expect(request).rejects.toHaveProperty('details.errorCode', 'notFound');
+  expect(await catchErrorCode(request)).toBe('notFound');
 });
 
 it('refuses a deleted user', async () => {
-  const { requestTile } = await setUpBuild({ deletedAt: 1 });
+  const { requestTile } = await createBuildOwner({ deletedAt: 1 });
 
-  await expect(requestTile(0)).rejects.toHaveProperty('details.errorCode', 'accountDeleted');
+  expect(await catchErrorCode(requestTile(0))).toBe('accountDeleted');
 });

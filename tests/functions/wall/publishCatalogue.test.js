@@ -4,7 +4,7 @@ import { join } from 'node:path';
 import { Timestamp } from 'firebase-admin/firestore';
 import sharp from 'sharp';
 import { publishCatalogue } from '../../../scripts/posterCatalogue/publishCatalogue.mjs';
-import { setUpTestServer } from '../../support/testServer';
+import { INITIAL_TIME_MS, setUpTestServer } from '../../support/testServer';
 
 const IMAGE_URL = 'https://example.com/poster.webp';
 const DAWN = { id: 'dawn', title: 'Dawn', image: IMAGE_URL, cols: 3, rows: 4, tileCost: 2 };
@@ -44,7 +44,7 @@ it('stores each entry as an active poster with its sortIndex', async () => {
     sortIndex: 1,
     revision: 1,
     syncedAt: expect.any(Timestamp),
-    updatedAt: Date.parse('2027-01-12T12:00:00Z'),
+    updatedAt: INITIAL_TIME_MS,
   });
 });
 

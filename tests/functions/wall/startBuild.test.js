@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { startBuild } from '../../../functions/handlers/wall/startBuild';
-import { setUpTestServer } from '../../support/testServer';
+import { catchErrorCode } from '../../support/catchErrorCode';
+import { INITIAL_TIME_MS, setUpTestServer } from '../../support/testServer';
 import { storeBuild, storeFinishedBuild, storePoster } from './wallFixtures';
 
 const server = setUpTestServer();
@@ -29,7 +30,7 @@ it('returns a build with a copy of the poster terms', async () => {
       tileCost: 2,
       placedTiles: [],
       state: 'building',
-      createdAt: Date.parse('2027-01-12T12:00:00Z'),
+      createdAt: INITIAL_TIME_MS,
       finishedAt: null,
       revision: 1,
     },
@@ -55,7 +56,7 @@ it.each(['koi-pond', 'alpine-dawn'])(
   async (posterId) => {
     await storeBuild(user, { posterId, placedTiles: [0] });
 
-    await expect(selectPoster(user)).rejects.toHaveProperty('details.errorCode', 'buildInProgress');
+    expect(await catchErrorCode(selectPoster(user))).toBe('buildInProgress');
   },
 );
 
@@ -91,30 +92,23 @@ it('keeps the placed tiles when a request is replayed', async () => {
 it('refuses a buildId that belongs to a different poster', async () => {
   const buildId = await storeBuild(user, { posterId: 'alpine-dawn' });
 
-  await expect(selectPoster(user, { buildId })).rejects.toHaveProperty(
-    'details.errorCode',
-    'buildIdConflict',
-  );
+  expect(await catchErrorCode(selectPoster(user, { buildId }))).toBe('buildIdConflict');
 });
 
 it("refuses another user's buildId", async () => {
   const buildId = await storeBuild(await server.createUser());
 
-  await expect(selectPoster(user, { buildId })).rejects.toHaveProperty(
-    'details.errorCode',
-    'notFound',
-  );
+  expect(await catchErrorCode(selectPoster(user, { buildId }))).toBe('notFound');
 });
 
 it('refuses a retired poster', async () => {
   await storePoster(server, { active: false });
 
-  await expect(selectPoster(user)).rejects.toHaveProperty('details.errorCode', 'posterUnavailable');
+  expect(await catchErrorCode(selectPoster(user))).toBe('posterUnavailable');
 });
 
 it('refuses an unknown poster', async () => {
-  await expect(selectPoster(user, { posterId: 'unknown' })).rejects.toHaveProperty(
-    'details.errorCode',
+  expect(await catchErrorCode(selectPoster(user, { posterId: 'unknown' }))).toBe(
     'posterUnavailable',
   );
 });
@@ -122,18 +116,12 @@ it('refuses an unknown poster', async () => {
 it('refuses a deleted user', async () => {
   const deletedUser = await server.createUser({ deletedAt: 1 });
 
-  await expect(selectPoster(deletedUser)).rejects.toHaveProperty(
-    'details.errorCode',
-    'accountDeleted',
-  );
+  expect(await catchErrorCode(selectPoster(deletedUser))).toBe('accountDeleted');
 });
 
 it.each([{ buildId: 'first' }, { posterId: 'a/b' }, { tileCost: 0 }])(
   'refuses the payload fields %j',
   async (fields) => {
-    await expect(selectPoster(user, fields)).rejects.toHaveProperty(
-      'details.errorCode',
-      'invalidPayload',
-    );
+    expect(await catchErrorCode(selectPoster(user, fields))).toBe('invalidPayload');
   },
 );
