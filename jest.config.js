@@ -32,7 +32,7 @@ const nodeProject = {
   testMatch: [
     '<rootDir>/{dev,functions,scripts}/**/*.test.js',
     '<rootDir>/src/{sync,utils}/**/*.test.js',
-    '<rootDir>/tests/{functions,project,properties,rules}/**/*.test.js',
+    '<rootDir>/tests/{functions,properties,rules}/**/*.test.js',
   ],
   transform: {
     '\\.m?js$': [

@@ -25,8 +25,10 @@ for (const platform of ['ios', 'android']) {
 
   console.log(`${platform}: ${byteCount} of ${MAX_BUNDLE_BYTES} bytes, ${sources.length} modules`);
   if (!sources.includes('/App.js')) throw new Error(`${platform} source map does not list /App.js`);
-  if (forbiddenSources.length > 0)
+  if (forbiddenSources.length > 0) {
     throw new Error(`${platform} bundle contains ${forbiddenSources.join(', ')}`);
-  if (byteCount > MAX_BUNDLE_BYTES)
+  }
+  if (byteCount > MAX_BUNDLE_BYTES) {
     throw new Error(`${platform} bundle exceeds ${MAX_BUNDLE_BYTES} bytes`);
+  }
 }

@@ -7,8 +7,9 @@ import {
 const FOCUS_MINUTES = [25, 50, 35, 70, 20, 45, 60];
 
 function createTaskEdit(listId, { dueInDays, ...fields }) {
-  if (dueInDays !== undefined)
+  if (dueInDays !== undefined) {
     fields.dueDate = addCalendarDays(formatCalendarDate(new Date()), dueInDays);
+  }
   return { type: 'createTask', targetId: randomUUID(), fields: { ...fields, listId } };
 }
 

@@ -1,3 +1,4 @@
+import { millisecondsInDay } from 'date-fns/constants';
 import { listFieldsSchema } from './lists.js';
 import { profileChangesSchema } from './profiles.js';
 import { createObjectSchema } from './schemas.js';
@@ -8,7 +9,7 @@ export const MAX_BATCH_SIZE = 100;
 export const MAX_PAYLOAD_BYTES = 2_000_000;
 
 /** How long tombstones and mutation records are kept. */
-export const TOMBSTONE_RETENTION_MS = 30 * 24 * 60 * 60 * 1000;
+export const TOMBSTONE_RETENTION_MS = 30 * millisecondsInDay;
 
 const noFieldsSchema = createObjectSchema();
 

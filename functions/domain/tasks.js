@@ -121,7 +121,7 @@ export function listSteps(steps) {
     .sort((first, second) => first.sortIndex - second.sortIndex || (first.id < second.id ? -1 : 1));
 }
 
-/** Applies a value of taskChangesSchema. Reward fields are the server's concern and stay. */
+/** Applies a value of taskChangesSchema. Reward fields, which only the server sets, are unchanged. */
 export function applyTaskChanges(task, { fields, userId, updatedAt }) {
   const changedTask = { ...task, ...fields, updatedAt: Math.max(task.updatedAt, updatedAt) };
   if (fields.steps) {

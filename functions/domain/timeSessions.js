@@ -1,8 +1,10 @@
+import { millisecondsInHour } from 'date-fns/constants';
 import { string } from 'yup';
 import { documentIdSchema, uuidSchema } from './ids.js';
 import { createObjectSchema, timestampSchema } from './schemas.js';
 
-export const MAX_SESSION_MS = 12 * 60 * 60 * 1000;
+export const MAX_SESSION_MS = 12 * millisecondsInHour;
+export const OPEN_SESSION_STATES = ['running', 'paused'];
 
 /** The session field that holds the time of the latest change to each state. */
 export const TIMESTAMP_FIELD_BY_STATE = {

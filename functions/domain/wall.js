@@ -61,7 +61,7 @@ export function getWallLayout(wallSlots) {
 
 /** Returns the index at which `buildId` hangs, else the lowest free one, else -1 (a full wall). */
 export function findDefaultSlotIndex(layout, buildId) {
-  return layout.indexOf(layout.includes(buildId) ? buildId : null);
+  return layout.includes(buildId) ? layout.indexOf(buildId) : layout.indexOf(null);
 }
 
 /**

@@ -1,9 +1,8 @@
+import { OPEN_SESSION_STATES } from '@focus-buddy-do/functions/domain/timeSessions';
 import { useEffect } from 'react';
 import { useDocumentStore } from '../stores/documentStore';
 import { usePartnerTimerStore, watchPartnerTimer } from '../stores/partnerTimerStore';
 import { usePartner } from './usePartner';
-
-const OPEN_STATES = ['running', 'paused'];
 
 /** Listens to the partner's timer while the match is active, without re-rendering on its events. */
 export function usePartnerTimerListener(matchId) {
@@ -24,6 +23,6 @@ export function usePartnerTimer(matchId) {
 /** Returns the partner's open timer on `task`, or null. An event names its task only by title. */
 export function usePartnerTaskTimer(matchId, task) {
   return usePartnerTimerStore(({ [matchId]: timer }) =>
-    timer?.taskTitle === task.title && OPEN_STATES.includes(timer.state) ? timer : null,
+    timer?.taskTitle === task.title && OPEN_SESSION_STATES.includes(timer.state) ? timer : null,
   );
 }

@@ -12,6 +12,10 @@ function getReminderDateTime({ dueDate, reminderTime }) {
   return `${dueDate}T${reminderTime ?? DEFAULT_REMINDER_TIME}`;
 }
 
+/**
+ * Returns the open tasks with the MAX_REMINDER_COUNT earliest future reminders, in time order.
+ * `datedTasks` is sorted by date only, so each task is inserted by its time into a bounded array.
+ */
 function selectEarliestTasks(datedTasks, nowMs) {
   const today = formatCalendarDate(nowMs);
   const currentDateTime = `${today}T${formatTimeOfDay(nowMs)}`;

@@ -23,7 +23,8 @@ export function recordListUse(listId) {
 
 /** Resolves to the default list, after creating one named "Inbox" if there is none. */
 export async function ensureDefaultList() {
-  if (!selectDefaultList(useDocumentStore.getState()))
+  if (!selectDefaultList(useDocumentStore.getState())) {
     await listActions.createList(INBOX_LIST_NAME);
+  }
   return selectDefaultList(useDocumentStore.getState());
 }

@@ -29,8 +29,9 @@ const GENERIC_NAMES = {
 };
 
 function getReason({ type }, errorCode) {
-  if (type === 'createTask' && errorCode === REJECTION_CODES.deleted)
+  if (type === 'createTask' && errorCode === REJECTION_CODES.deleted) {
     return 'Its list was deleted.';
+  }
   return REASONS[errorCode] ?? "This change wasn't accepted.";
 }
 

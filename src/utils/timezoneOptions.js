@@ -1,5 +1,6 @@
 import { getUtcOffsetMinutes, isTimezone } from '@focus-buddy-do/functions/domain/timezones';
 import timezoneRecords from '@vvo/tzdb/raw-time-zones.json';
+import { minutesInHour } from 'date-fns/constants';
 import { normalizeSearchText } from './normalizeSearchText';
 
 /** getTimezoneCity('America/New_York') is "New York". */
@@ -13,8 +14,8 @@ export function formatUtcOffset(timezone, timeMs = Date.now()) {
   const offsetMinutes = getUtcOffsetMinutes(timeMs, timezone);
   if (offsetMinutes === 0) return 'GMT';
   const sign = offsetMinutes > 0 ? '+' : '−';
-  const hours = Math.floor(Math.abs(offsetMinutes) / 60);
-  const minutes = Math.abs(offsetMinutes) % 60;
+  const hours = Math.floor(Math.abs(offsetMinutes) / minutesInHour);
+  const minutes = Math.abs(offsetMinutes) % minutesInHour;
   return minutes === 0 ? `GMT${sign}${hours}` : `GMT${sign}${hours}:${minutes}`;
 }
 

@@ -45,8 +45,9 @@ function assertDailyCap(trace) {
     const tasksById = indexById(tasks);
     for (const { id, memberIds, rewardedUserId, rewardDate } of tasks) {
       // A shared task's reward is counted on the earner's private copy once that exists.
-      if (!memberIds.includes(rewardedUserId) || tasksById[deriveCopyId(id, rewardedUserId)])
+      if (!memberIds.includes(rewardedUserId) || tasksById[deriveCopyId(id, rewardedUserId)]) {
         continue;
+      }
       const key = rewardedUserId + rewardDate;
       rewardedCounts.set(key, (rewardedCounts.get(key) ?? 0) + 1);
     }

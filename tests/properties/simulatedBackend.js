@@ -22,8 +22,9 @@ export function createSimulatedBackend({ server, user, onResponseDelayed }) {
 
   async function sendMutations(payload) {
     const response = await server.callHandler(applyMutations, user, payload);
-    if (backend.network === 'repeatedRequest')
+    if (backend.network === 'repeatedRequest') {
       return server.callHandler(applyMutations, user, payload);
+    }
     if (backend.network === 'droppedResponse') throw new Error('The response was dropped');
     if (backend.network === 'lateResponse') {
       await onResponseDelayed();

@@ -1,4 +1,4 @@
-// Sits between the app's Firebase SDK and the emulators, so that a test can cut a connection.
+// Intercepts the Firebase SDK's requests to the emulators, so that a test can make them fail.
 import { PORTS } from '../../dev/emulatorSettings';
 import { closeChannels, sendChannelRequest } from './listenChannels';
 
@@ -7,8 +7,8 @@ const controllersByService = new Map();
 const channelRequests = [];
 let isTokenExpired = false;
 
-// The SDK passes a Request to Firestore's stream and `method` with `signal` or `credentials` to a
-// callable. Test helpers use neither, and stay connected.
+// Returns null for the requests of test helpers, which stay connected: only the app uses Firestore's
+// channel, and only the SDK passes `credentials` to a callable.
 function getAppService(resource, options) {
   const url = resource.url ?? String(resource);
   if (url.includes('/channel?')) return 'firestore';
@@ -19,9 +19,12 @@ function getAppService(resource, options) {
 
 /** Makes `firestore` or `functions` reachable or not. Disconnecting aborts its open requests. */
 export function setServiceReachable(service, isReachable) {
-  if (!isReachable) controllersByService.get(service).abort();
-  else if (controllersByService.get(service)?.signal.aborted !== false)
+  const controller = controllersByService.get(service);
+  if (!isReachable) {
+    controller.abort();
+  } else if (!controller || controller.signal.aborted) {
     controllersByService.set(service, new AbortController());
+  }
 }
 
 /**

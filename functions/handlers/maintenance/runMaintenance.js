@@ -17,27 +17,26 @@ function completeInterruptedSplits(context) {
   return processQueryResults(query, ({ id }) => closeMatch(context, id));
 }
 
+function removeExpiredInvites({ db, clock }) {
+  const cutoffMs = clock.now() - EXPIRED_INVITE_RETENTION_MS;
+  return deleteQueryResults(db.collection('invites').where('expiresAt', '<=', cutoffMs));
+}
+
+function removeExpiredMutationRecords({ db, clock }) {
+  const cutoffMs = clock.now() - TOMBSTONE_RETENTION_MS;
+  const query = db.collectionGroup('mutationRecords').where('createdAt', '<=', cutoffMs);
+  return deleteQueryResults(query);
+}
+
 /** Every step is idempotent, so the next run retries whatever fails. */
 export function runMaintenance(context) {
-  const { db, clock } = context;
-
-  function deleteExpiredDocuments(collection, timeField, retentionMs) {
-    return deleteQueryResults(collection.where(timeField, '<=', clock.now() - retentionMs));
-  }
-
   return runAllSteps([
     () => stopExpiredSessions(context),
     () => removeExpiredSearches(context),
     () => completeInterruptedSplits(context),
     () => processDeletedAccounts(context),
-    () =>
-      deleteExpiredDocuments(db.collection('invites'), 'expiresAt', EXPIRED_INVITE_RETENTION_MS),
+    () => removeExpiredInvites(context),
     () => removeExpiredTombstones(context),
-    () =>
-      deleteExpiredDocuments(
-        db.collectionGroup('mutationRecords'),
-        'createdAt',
-        TOMBSTONE_RETENTION_MS,
-      ),
+    () => removeExpiredMutationRecords(context),
   ]);
 }

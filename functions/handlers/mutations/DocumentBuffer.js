@@ -38,8 +38,9 @@ export class DocumentBuffer {
     const references = [...new Set(paths)]
       .filter((path) => !this.#entriesByPath.has(path))
       .map((path) => this.#db.doc(path));
-    if (references.length > 0)
+    if (references.length > 0) {
       this.#registerSnapshots(await this.#transaction.getAll(...references));
+    }
   }
 
   async read(collection, id) {

@@ -15,6 +15,8 @@ import { findTarget } from './targets.js';
 import { createTask, deleteTask, restoreTask, updateTask } from './taskMutations.js';
 
 // Each takes `(batch, mutation)` and may throw MutationRejection. Updates return `{isSuperseded}`.
+// `batch` is `{db, transaction, documents, userId, nowMs, storedTaskCounts}`, where `documents` is
+// the DocumentBuffer through which a handler reads and writes.
 const MUTATION_HANDLERS = {
   createList,
   updateList,

@@ -5,6 +5,7 @@ const MAX_REMOVED_STEP_COUNT = 100;
 
 /**
  * Resolves `fields` against `document.fieldEdits`: per field, the later `edit.editedAt` wins.
+ * `edit` and each value of `fieldEdits` are `{deviceId, editedAt}`.
  * Request latency shifts edit times, so a device always overrides its own earlier edit.
  */
 export function resolveFieldConflicts(document, fields, edit) {

@@ -1,4 +1,4 @@
-import { setTimeout as waitForMs } from 'node:timers/promises';
+import { setTimeout as delay } from 'node:timers/promises';
 import { GrpcStatus } from 'firebase-admin/firestore';
 import { HttpsError } from 'firebase-functions/v2/https';
 
@@ -100,7 +100,7 @@ export async function runOptimisticTransaction(db, updateFunction) {
       { readOnly: true },
     );
     if (await transaction.commit()) return result;
-    await waitForMs(Math.random() * BACKOFF_STEP_MS * attemptCount);
+    await delay(Math.random() * BACKOFF_STEP_MS * attemptCount);
   }
   throw new HttpsError('aborted', `The transaction conflicted ${MAX_ATTEMPT_COUNT} times`);
 }

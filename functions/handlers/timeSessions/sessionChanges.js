@@ -1,3 +1,6 @@
+// Offline changes arrive out of order, so a session stores what is needed to revert two of them.
+// `beforeAutoStop` is its state before the server stopped it, at its deadline or at another
+// session's start. `lastRunEndedAt` is the time at which it last left the running state.
 import {
   changeSessionState,
   getSessionDeadline,
@@ -5,8 +8,6 @@ import {
 } from '../../domain/timeSessions.js';
 import { getLocalDate } from '../../domain/timezones.js';
 import { updateDailyStats } from '../mutations/dailyStats.js';
-
-export const OPEN_SESSION_STATES = ['running', 'paused'];
 
 const MAX_TIMESTAMP_DEVIATION_MS = 30_000;
 
@@ -18,7 +19,7 @@ export function selectChangeTime({ deviceTimestamp, editedAt, nowMs }) {
   return isPlausible ? Math.min(deviceTimestamp, nowMs) : editedAt;
 }
 
-/** Like changeSessionState, but never dates a change before the previous one. */
+/** Like changeSessionState, but sets `lastRunEndedAt` and never precedes the previous change. */
 function advanceSession(session, state, changedAt) {
   const lastChangedAt = session[TIMESTAMP_FIELD_BY_STATE[session.state]];
   const changedSession = changeSessionState(session, state, Math.max(changedAt, lastChangedAt));
@@ -61,9 +62,8 @@ export function autoStopSession(session, stoppedAt) {
 export function applyStateChange(session, state, changedAt) {
   const openSession = revertLaterAutoStop(session, changedAt);
   const changedSession = advanceSession(openSession, state, changedAt);
-  return openSession === session
-    ? changedSession
-    : autoStopSession(changedSession, session.endedAt);
+  const wasAutoStopReverted = openSession !== session;
+  return wasAutoStopReverted ? autoStopSession(changedSession, session.endedAt) : changedSession;
 }
 
 function getRecordedSec(session) {

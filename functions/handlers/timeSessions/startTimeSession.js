@@ -1,10 +1,9 @@
 import { REJECTION_CODES } from '../../domain/mutations.js';
-import { createTimeSessionDocument } from '../../domain/timeSessions.js';
+import { createTimeSessionDocument, OPEN_SESSION_STATES } from '../../domain/timeSessions.js';
 import { MutationRejection } from '../mutations/MutationRejection.js';
 import { isAlreadyCreated, readTarget } from '../mutations/targets.js';
 import {
   autoStopSession,
-  OPEN_SESSION_STATES,
   revertLaterRunEnd,
   saveSession,
   selectChangeTime,

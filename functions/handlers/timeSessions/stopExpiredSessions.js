@@ -1,7 +1,7 @@
-import { MAX_SESSION_MS } from '../../domain/timeSessions.js';
+import { MAX_SESSION_MS, OPEN_SESSION_STATES } from '../../domain/timeSessions.js';
 import { DocumentBuffer } from '../mutations/DocumentBuffer.js';
 import { processQueryResults } from '../support/processQueryResults.js';
-import { OPEN_SESSION_STATES, saveSession } from './sessionChanges.js';
+import { saveSession } from './sessionChanges.js';
 
 /** Stops every session that is still open 12 hours after its first start, and records its time. */
 export function stopExpiredSessions({ db, clock }) {

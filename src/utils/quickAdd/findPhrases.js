@@ -24,6 +24,7 @@ const MATCHERS = [
   inlinePattern: new RegExp(`(^|\\s)(${inlineSource})(?=[.,;:!]?(?:\\s|$))`, 'i'),
 }));
 
+/** Returns a phrase of a kind not in `foundPhrases` from the first `searchLength` units, or null. */
 function findNextPhrase({ text, searchLength, isInline, foundPhrases, referenceDate }) {
   for (const { kind, trailingPattern, inlinePattern, resolveValues } of MATCHERS) {
     if (foundPhrases.some((phrase) => phrase.kind === kind)) continue;
@@ -50,14 +51,17 @@ function findNextPhrase({ text, searchLength, isInline, foundPhrases, referenceD
 export function findPhrases(text, referenceDate) {
   const foundPhrases = [];
   let searchLength = text.length;
-  for (const isInline of [false, true]) {
-    let phrase;
-    while (
-      (phrase = findNextPhrase({ text, searchLength, isInline, foundPhrases, referenceDate }))
-    ) {
-      foundPhrases.push(phrase);
-      if (!isInline) searchLength = phrase.startIndex;
-    }
+  const context = { text, foundPhrases, referenceDate };
+  const findTrailingPhrase = () => findNextPhrase({ ...context, searchLength, isInline: false });
+  const findInlinePhrase = () => findNextPhrase({ ...context, searchLength, isInline: true });
+
+  // Each trailing phrase shortens the searched text, which can make the one before it trailing.
+  for (let phrase = findTrailingPhrase(); phrase; phrase = findTrailingPhrase()) {
+    foundPhrases.push(phrase);
+    searchLength = phrase.startIndex;
+  }
+  for (let phrase = findInlinePhrase(); phrase; phrase = findInlinePhrase()) {
+    foundPhrases.push(phrase);
   }
   return foundPhrases.sort((first, second) => first.startIndex - second.startIndex);
 }
