@@ -34,11 +34,21 @@ async function openAccount(account) {
   useSessionStore.setState({ isStarting: false, account });
 }
 
+/** Resolves to null if the value is absent or corrupt. */
+async function readStoredAccount() {
+  const text = await getServices().storage.getItem(ACCOUNT_KEY);
+  try {
+    return JSON.parse(text);
+  } catch {
+    return null;
+  }
+}
+
 // Firebase Auth reports its restored user only after a network request, which can take 30 s on a
 // poor connection. The cached lists open before that, from the app's own record of the account.
 export async function openStoredAccount() {
-  const storedAccount = await getServices().storage.getItem(ACCOUNT_KEY);
-  if (storedAccount) await openAccount(JSON.parse(storedAccount));
+  const storedAccount = await readStoredAccount();
+  if (storedAccount) await openAccount(storedAccount);
 }
 
 // Firebase Auth gives no reason when it ends a session, and it also does so after a server error.

@@ -142,8 +142,8 @@ it('reports a corrupt queued edit until it is dismissed', async () => {
   expect(screen.queryByText(message)).toBeNull();
 });
 
-it('replaces a corrupt device id', async () => {
-  await restartWithCorruptValue(/^deviceId$/);
+it.each(['account', 'deviceId'])('replaces a corrupt %s value', async (key) => {
+  await restartWithCorruptValue(new RegExp(`^${key}$`));
 
   await toggleTask('Read ch. 3');
 
