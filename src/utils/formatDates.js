@@ -7,12 +7,16 @@ import { format } from 'date-fns/format';
 
 const RELATIVE_DAY_NAMES = { '-1': 'Yesterday', 0: 'Today', 1: 'Tomorrow' };
 
-/** "15 Jan" or "Jan 15", with the year when it is not the current one. */
-export function formatShortDate(date, { today, isDayBeforeMonth }) {
-  const pattern = isDayBeforeMonth ? 'd MMM' : 'MMM d';
-  const patternWithYear = isDayBeforeMonth ? 'd MMM yyyy' : 'MMM d, yyyy';
+/** Formats `date` with `pattern`, and appends the year when it is not the current one. */
+function formatWithYear(date, pattern, { today, isDayBeforeMonth }) {
   const isCurrentYear = date.slice(0, 4) === today.slice(0, 4);
-  return format(parseCalendarDate(date), isCurrentYear ? pattern : patternWithYear);
+  const yearPattern = isDayBeforeMonth ? ' yyyy' : ', yyyy';
+  return format(parseCalendarDate(date), isCurrentYear ? pattern : pattern + yearPattern);
+}
+
+/** "15 Jan" or "Jan 15" */
+export function formatShortDate(date, calendar) {
+  return formatWithYear(date, calendar.isDayBeforeMonth ? 'd MMM' : 'MMM d', calendar);
 }
 
 /** "Fri 15 Jan" */
@@ -21,8 +25,9 @@ export function formatWeekdayDate(date, calendar) {
 }
 
 /** "Tuesday, 12 January" */
-export function formatLongDate(date, { isDayBeforeMonth }) {
-  return format(parseCalendarDate(date), isDayBeforeMonth ? 'EEEE, d MMMM' : 'EEEE, MMMM d');
+export function formatLongDate(date, calendar) {
+  const pattern = calendar.isDayBeforeMonth ? 'EEEE, d MMMM' : 'EEEE, MMMM d';
+  return formatWithYear(date, pattern, calendar);
 }
 
 /** "Yesterday", "Today", "Tomorrow", a weekday within the next six days, or a short date. */

@@ -1,4 +1,4 @@
-import { formatClockTime, formatRelativeDate, parseTimeOfDay } from './formatDates';
+import { formatClockTime, formatLongDate, formatRelativeDate, parseTimeOfDay } from './formatDates';
 
 const calendar = { today: '2027-01-12', isDayBeforeMonth: true };
 
@@ -27,4 +27,11 @@ it.each([
 
 it('parses a time of day on a future date, where no former UTC offset applies', () => {
   expect(parseTimeOfDay('00:00').getTime()).toBeGreaterThan(Date.now());
+});
+
+it.each([
+  [true, 'Monday, 5 March 2040'],
+  [false, 'Monday, March 5, 2040'],
+])('formats a long date in another year for isDayBeforeMonth %s', (isDayBeforeMonth, expected) => {
+  expect(formatLongDate('2040-03-05', { ...calendar, isDayBeforeMonth })).toBe(expected);
 });

@@ -18,9 +18,7 @@ const EMPTY_STATE = {
 function DateTitle({ date }) {
   const calendar = useCalendar();
   const dateText = formatLongDate(date, calendar);
-  const year = date.slice(0, 4);
-  if (date === addCalendarDays(calendar.today, 1)) return `Tomorrow · ${dateText}`;
-  return calendar.today.startsWith(year) ? dateText : `${dateText} ${year}`;
+  return date === addCalendarDays(calendar.today, 1) ? `Tomorrow · ${dateText}` : dateText;
 }
 
 export function UpcomingScreen() {
