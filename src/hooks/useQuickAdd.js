@@ -6,7 +6,7 @@ import { ensureDefaultList } from '../stores/defaultList';
 import { taskActions } from '../stores/taskActions';
 import { SHARED_LIST_FULL_MESSAGE } from '../utils/describeEdits';
 import { getFormErrors } from '../utils/forms';
-import { parseQuickAdd } from '../utils/parseQuickAdd';
+import { parseQuickAdd } from '../utils/quickAdd/parseQuickAdd';
 import { useCalendar } from './useCalendar';
 import { useDraft } from './useLocalValue';
 import { useListTasks } from './useTasks';

@@ -22,7 +22,7 @@ function countDueTasks(tasksById, date) {
 export function useStatistics() {
   const { today, timezone, weekStartsOn } = useCalendar();
   const { createdAt, dailyGoal } = useProfile();
-  // An edit on another screen must not pay for rendering the charts or for a pass over every task.
+  // An edit on another screen must not re-render the charts or iterate over every task.
   const isFocused = useIsFocused();
   const predictedCounts = useDocumentStore((state) =>
     isFocused ? selectPredictedDoneCounts(state) : undefined,

@@ -32,6 +32,7 @@ function updateMessagesByStatus(matchId, status, fields) {
   updateMessages((message) => message.channelId === matchId && message.status === status, fields);
 }
 
+/** Removes the messages that the listener has delivered, by id or by an assigned `sequenceNumber`. */
 export function removeDeliveredMessages() {
   removeMessages(({ id, channelId, sequenceNumber }) => {
     const recentMessages = getRecentMessages(channelId);

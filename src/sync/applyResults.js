@@ -14,7 +14,7 @@ function staysQueued({ entry, result }) {
 
 function getResultDocuments({ entry, result }) {
   if (!result.document) return [];
-  // The predicted occurrence has revision 0, so it stands only until the listener delivers it.
+  // The predicted occurrence has revision 0, so the copy that the listener delivers replaces it.
   const isConfirmed = entry.nextOccurrence?.id === (result.document.nextOccurrenceId ?? null);
   return isConfirmed ? [result.document, entry.nextOccurrence] : [result.document];
 }

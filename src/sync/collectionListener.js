@@ -64,8 +64,9 @@ export function startCollectionListener(dependencies, { collection, query, onSna
       }
       deliveredCount += changedDocuments.length;
       // A late commit can still fall before the end of a recent page, so that is read again.
-      if (pageEndTime > serverClock.now() - CURSOR_OVERLAP_MS)
+      if (pageEndTime > serverClock.now() - CURSOR_OVERLAP_MS) {
         maxCursor = Math.min(maxCursor, pageEndTime);
+      }
       updateCache(collection, { changedDocuments, removedIds });
       if (!isFromCache && pageEndTime === undefined) confirmSnapshot();
       onSnapshot({ isFromCache });

@@ -31,7 +31,7 @@ export function createServerClock({ backend, cache, clock }) {
       if (ageMs > maxAgeMs) await callFunction('getServerTime', {});
     },
 
-    /** Resolves to whether the server answered. The previous estimate stands if it did not. */
+    /** Resolves to whether the server answered. If not, the previous estimate is kept. */
     async synchronizeClock() {
       try {
         await callFunction('getServerTime', {});

@@ -2,7 +2,7 @@ import { createBackoff } from './backoff';
 
 /**
  * A flush stores these stages in order and stops at the first failure. A cache that does not fit
- * therefore never holds back the user's input, and storage never has `progress` (a cursor or a
+ * therefore never blocks the user's input, and storage never has `progress` (a cursor or a
  * dequeue) without the documents that it implies.
  */
 export const WRITE_STAGES = { input: 0, documents: 1, progress: 2 };

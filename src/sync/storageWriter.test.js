@@ -49,8 +49,9 @@ describe('on a full disk', () => {
   });
 
   it('buffers one write per key', async () => {
-    for (const revision of [2, 3, 4])
+    for (const revision of [2, 3, 4]) {
       await engine.deliverSnapshot('tasks', [createTask({ revision })]);
+    }
     engine.storage.acceptsWrite = jest.fn(() => true);
 
     await advanceTime(30_000);

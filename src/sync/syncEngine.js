@@ -52,7 +52,7 @@ export async function openSyncEngine(options) {
     view.publishDocuments(collection, changedIds.concat(removedIds));
   }
 
-  // A cached tombstone serves Undo and outranks late responses; neither outlives the process.
+  // A cached tombstone is needed for Undo and to ignore late responses, but not after a restart.
   function removeUnusedTombstones(collection) {
     const isUnused = ({ id, deletedAt }) => deletedAt && queue.getEntriesFor(id).length === 0;
     const tombstones = cache.listDocuments(collection).filter(isUnused);

@@ -37,11 +37,16 @@ export function Button({
   ) : (
     leading
   );
+
+  function handlePress() {
+    if (!isBusy) onPress();
+  }
+
   return (
     <Touchable
       label={accessibilityLabel}
       aria-busy={isBusy}
-      onPress={() => isBusy || onPress()}
+      onPress={handlePress}
       style={[
         styles.button,
         isCompact && styles.compact,

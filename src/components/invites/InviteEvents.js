@@ -4,7 +4,7 @@ import { useAcceptedInviteMatch, useInviteActions, useInviteLinks } from '../../
 import { usePartner } from '../../hooks/usePartner';
 import { showToast } from '../../utils/toasts';
 
-function useFriendJoinedToast(navigation) {
+function useInviteAcceptedToast(navigation) {
   const { dismissInvite } = useInviteActions();
   const match = useAcceptedInviteMatch();
   const partner = usePartner(match?.id);
@@ -26,6 +26,6 @@ export function InviteEvents() {
   useInviteLinks(
     useCallback((inviteCode) => navigation.navigate('Invite', { inviteCode }), [navigation]),
   );
-  useFriendJoinedToast(navigation);
+  useInviteAcceptedToast(navigation);
   return null;
 }

@@ -12,14 +12,14 @@ import { PartnerCard } from '../matching/PartnerCard';
 import { StepTitle } from '../matching/StepTitle';
 import { InviteCodeCard } from './InviteCodeCard';
 
-function FriendJoinedStep({ match }) {
+function InviteAcceptedStep({ match }) {
   const navigation = useNavigation();
   const openConversation = () => navigation.replace('Conversation', { matchId: match.id });
   return (
     <MatchingLayout
       title="Invite a friend"
       footer={<Button label="Say hello" icon="messageCircle" onPress={openConversation} />}
-      contentStyle={styles.joinedContent}
+      contentStyle={styles.acceptedContent}
     >
       <StepTitle title="Your friend joined" />
       <PartnerCard match={match} />
@@ -44,7 +44,7 @@ export function ShareInviteStep({ invite, onCreateAnother }) {
   const nowMs = useServerTime({ isTicking: !match });
   const { shareInvite } = useInviteActions();
   const { runAction, error } = useAsyncAction(() => shareInvite(invite.inviteCode));
-  if (match) return <FriendJoinedStep match={match} />;
+  if (match) return <InviteAcceptedStep match={match} />;
   if (nowMs >= invite.expiresAt) return <InviteExpiredStep onCreateAnother={onCreateAnother} />;
 
   const footer = (
@@ -71,5 +71,5 @@ export function ShareInviteStep({ invite, onCreateAnother }) {
 }
 
 const styles = StyleSheet.create({
-  joinedContent: { justifyContent: 'center', gap: SPACING.lg },
+  acceptedContent: { justifyContent: 'center', gap: SPACING.lg },
 });

@@ -34,7 +34,7 @@ export function ListNameSheet({ title, submitLabel, list, onSubmit, onClose }) {
         value={form.values.name}
         error={form.errors.name}
         onChangeText={changeName}
-        onSubmitEditing={() => form.isSubmitting || form.submitForm()}
+        onSubmitEditing={form.isSubmitting ? undefined : form.submitForm}
         enterKeyHint="done"
       />
       <Button label={submitLabel} isBusy={form.isSubmitting} onPress={form.submitForm} />

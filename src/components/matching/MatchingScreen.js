@@ -4,8 +4,8 @@ import { useIsAtMatchLimit } from '../../hooks/useConversations';
 import { useMatch } from '../../hooks/useMatch';
 import { usePartnerSearch } from '../../hooks/usePartnerSearch';
 import { useProfile } from '../../hooks/useProfile';
-import { HiddenStep } from './HiddenStep';
 import { MatchLimitStep } from './MatchLimitStep';
+import { NotDiscoverableStep } from './NotDiscoverableStep';
 import { OfferStep } from './OfferStep';
 import { SearchEndedStep } from './SearchEndedStep';
 import { SearchingStep } from './SearchingStep';
@@ -35,7 +35,7 @@ export function MatchingScreen({ navigation }) {
     return <SearchingStep search={search} onCancel={cancelSearch} />;
   }
   if (isAtMatchLimit) return <MatchLimitStep />;
-  if (!discoverable) return <HiddenStep />;
+  if (!discoverable) return <NotDiscoverableStep />;
   if (status === idle) return <TopicStep search={search} onSearch={startSearch} />;
   return <SearchEndedStep search={search} onSearch={startSearch} />;
 }

@@ -19,8 +19,9 @@ function groupEntriesByDate(entries, calendar) {
   const sections = [];
   for (const entry of entries) {
     const date = getLocalDate(entry.createdAt, calendar.timezone);
-    if (sections.at(-1)?.id !== date)
+    if (sections.at(-1)?.id !== date) {
       sections.push({ id: date, title: formatRelativeDate(date, calendar), items: [] });
+    }
     sections.at(-1).items.push(entry);
   }
   return sections;
@@ -28,10 +29,11 @@ function groupEntriesByDate(entries, calendar) {
 
 function NextPageStatus({ hasFailed, onRetry }) {
   const isOffline = useIsOffline();
-  if (isOffline)
+  if (isOffline) {
     return (
       <Banner icon="wifiOff" message="You're offline" detail="More loads when you reconnect" />
     );
+  }
   if (!hasFailed) return <SkeletonRows />;
   return (
     <Banner

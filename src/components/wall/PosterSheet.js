@@ -8,12 +8,15 @@ import { formatCount } from '../../utils/formatNumbers';
 import { FRAME_ASPECT_RATIO, getFittedWidth } from '../../utils/wall/wallGeometry';
 import { FramedPoster } from './FramedPoster';
 
-const WINDOW_HEIGHT_SHARE = 0.53;
+const MAX_WINDOW_HEIGHT_FRACTION = 0.53;
 
 /** A hung poster at full size, with the tap equivalents of dragging and long-pressing it. */
 export function PosterSheet({ build, isEditable, onMove, onTakeDown, onClose }) {
   const { width, height } = useWindowDimensions();
-  const maxSize = { width: width - 2 * SPACING.gutter, height: height * WINDOW_HEIGHT_SHARE };
+  const maxSize = {
+    width: width - 2 * SPACING.gutter,
+    height: height * MAX_WINDOW_HEIGHT_FRACTION,
+  };
   const subtitle = `${formatCount(getTileCount(build), 'tile')} · built with ${formatCount(getTotalCost(build), 'Block')}`;
 
   function selectAction(runAction) {

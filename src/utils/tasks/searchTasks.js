@@ -1,6 +1,8 @@
 import { listSteps } from '@focus-buddy-do/functions/domain/tasks';
 import { truncateText } from '@focus-buddy-do/functions/domain/text';
 import { normalizeSearchText } from '../normalizeSearchText';
+import { splitWords } from '../splitWords';
+import { isListedAsDone } from './taskIndex';
 
 const MAX_SNIPPET_LENGTH = 80;
 const SNIPPET_LEADING_LENGTH = 20;
@@ -57,7 +59,7 @@ function getMatchKind(task, words) {
 }
 
 function splitQuery(query) {
-  return normalizeSearchText(query).split(/\s+/).filter(Boolean);
+  return splitWords(normalizeSearchText(query));
 }
 
 /**
@@ -72,7 +74,7 @@ export function searchTasks(tasks, query) {
   const doneMatches = { title: [], details: [] };
   for (const task of tasks) {
     const matchKind = getMatchKind(task, words);
-    const matches = task.done && !task.isPositionHeld ? doneMatches : openMatches;
+    const matches = isListedAsDone(task) ? doneMatches : openMatches;
     if (matchKind) matches[matchKind].push(task);
   }
   return {

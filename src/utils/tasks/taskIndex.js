@@ -7,8 +7,8 @@ export const EMPTY_LIST_TASKS = { open: [], done: [] };
 export const EMPTY_TASK_INDEX = { tasksByListId: {}, datedTasks: [] };
 
 // A task that was just completed stays among the open ones while `isPositionHeld` is set.
-const isDone = (task) => task.done && !task.isPositionHeld;
-const isOpen = (task) => !isDone(task);
+export const isListedAsDone = (task) => task.done && !task.isPositionHeld;
+const isOpen = (task) => !isListedAsDone(task);
 const isDated = (task) => isOpen(task) && task.dueDate !== null;
 
 function filterChanges({ removed, added }, isIncluded) {
@@ -33,7 +33,7 @@ export function updateTaskIndex(index, changes) {
     const { open, done } = tasksByListId[listId] ?? EMPTY_LIST_TASKS;
     tasksByListId[listId] = {
       open: updateSortedArray(open, filterChanges(listChanges, isOpen), compareByPriority),
-      done: updateSortedArray(done, filterChanges(listChanges, isDone), compareByPriority),
+      done: updateSortedArray(done, filterChanges(listChanges, isListedAsDone), compareByPriority),
     };
   }
   const datedChanges = filterChanges(changes, isDated);

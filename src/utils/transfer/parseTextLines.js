@@ -1,4 +1,4 @@
-import { parseQuickAdd } from '../parseQuickAdd';
+import { parseQuickAdd } from '../quickAdd/parseQuickAdd';
 import { assertTaskCount } from './importLimits';
 import { createTaskDraft } from './taskDrafts';
 

@@ -1,6 +1,6 @@
 import { MAX_TITLE_LENGTH } from '@focus-buddy-do/functions/domain/tasks';
-import { hasDateMention } from './quickAdd/datePhrases';
-import { findPhrases, getPhraseFields, removePhrases } from './quickAdd/findPhrases';
+import { hasDateMention } from './datePhrases';
+import { findPhrases, getPhraseFields, removePhrases } from './findPhrases';
 
 // In UTF-16 units: a title of surrogate pairs, plus phrases. Longer text cannot give a valid title.
 const MAX_PARSED_LENGTH = 3 * MAX_TITLE_LENGTH;

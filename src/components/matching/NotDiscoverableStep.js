@@ -3,7 +3,7 @@ import { Button } from '../../ui/Button';
 import { NoticeStep } from './NoticeStep';
 import { SearchAlternatives } from './SearchAlternatives';
 
-export function HiddenStep() {
+export function NotDiscoverableStep() {
   const { updateProfile } = useProfileActions();
   return (
     <NoticeStep
