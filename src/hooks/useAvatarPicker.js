@@ -4,10 +4,10 @@ import { useAsyncAction } from './useAsyncAction';
 
 export function useAvatarPicker(onPick) {
   const [isDenied, setIsDenied] = useState(false);
-  const { runAction, error } = useAsyncAction(async () => {
+  const { runAction, isBusy, error } = useAsyncAction(async () => {
     const { status, avatarUrl } = await getServices().pickAvatar();
     setIsDenied(status === 'denied');
     if (status === 'picked') onPick(avatarUrl);
   });
-  return { openPicker: runAction, isDenied, hasFailed: error !== null };
+  return { openPicker: runAction, isBusy, isDenied, hasFailed: error !== null };
 }

@@ -46,7 +46,12 @@ export function Chip({
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  target: { minHeight: MIN_TOUCH_SIZE, maxWidth: '100%', justifyContent: 'center' },
+  target: {
+    minHeight: MIN_TOUCH_SIZE,
+    maxWidth: '100%',
+    justifyContent: 'center',
+    paddingVertical: SPACING.xs,
+  },
   pill: {
     minHeight: 36,
     flexDirection: 'row',

@@ -5,14 +5,18 @@ import { IconTile } from './IconTile';
 import { Sheet } from './Sheet';
 import { Text } from './Text';
 import { SPACING } from './theme';
+import { MAX_HEADLINE_FONT_SCALE } from './typography';
 
-/** Asks before a destructive action. `children` appear between the message and the buttons. */
+const DESTRUCTIVE_TILE_COLORS = { color: 'danger', background: 'dangerSoft' };
+
+/** Asks before an action. `children` appear between the message and the buttons. */
 export function ConfirmDialog({
   icon = 'trash',
   title,
   message,
   confirmLabel,
   cancelLabel = 'Cancel',
+  isDestructive = true,
   isConfirmDisabled,
   isBusy,
   error,
@@ -22,9 +26,9 @@ export function ConfirmDialog({
 }) {
   return (
     <Sheet onClose={onCancel}>
-      <IconTile icon={icon} color="danger" background="dangerSoft" />
+      <IconTile icon={icon} {...(isDestructive && DESTRUCTIVE_TILE_COLORS)} />
       <View style={styles.text}>
-        <Text role="heading" variant="heading">
+        <Text role="heading" variant="heading" maxFontSizeMultiplier={MAX_HEADLINE_FONT_SCALE}>
           {title}
         </Text>
         <Text color="textMuted">{message}</Text>
@@ -33,7 +37,7 @@ export function ConfirmDialog({
       <FieldError message={error} />
       <Button
         label={confirmLabel}
-        variant="danger"
+        variant={isDestructive ? 'danger' : 'primary'}
         isBusy={isBusy}
         disabled={isConfirmDisabled}
         onPress={onConfirm}

@@ -1,16 +1,19 @@
 import { StyleSheet, View } from 'react-native';
 import { Text } from './Text';
 import { SPACING } from './theme';
+import { MAX_CHROME_FONT_SCALE, MAX_HEADLINE_FONT_SCALE } from './typography';
 
 const MAX_LARGE_TITLE_LENGTH = 32;
 
 export function PageTitle({ title, subtitle, subtitleLeading }) {
+  const isLong = title.length > MAX_LARGE_TITLE_LENGTH;
   return (
     <View style={styles.container}>
       <Text
         role="heading"
-        variant={title.length > MAX_LARGE_TITLE_LENGTH ? 'heading' : 'title'}
+        variant={isLong ? 'heading' : 'title'}
         numberOfLines={3}
+        maxFontSizeMultiplier={isLong ? MAX_HEADLINE_FONT_SCALE : MAX_CHROME_FONT_SCALE}
       >
         {title}
       </Text>

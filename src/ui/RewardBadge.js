@@ -3,6 +3,7 @@ import { formatCount } from '../utils/formatNumbers';
 import { BlockIcon } from './artwork/BlockIcon';
 import { Text } from './Text';
 import { createThemedStyles, RADIUS, SPACING } from './theme';
+import { MAX_CHROME_FONT_SCALE } from './typography';
 
 export function RewardBadge({ amount, style }) {
   const styles = useStyles();
@@ -13,7 +14,7 @@ export function RewardBadge({ amount, style }) {
       style={[styles.badge, style]}
     >
       <BlockIcon size={14} />
-      <Text variant="badge" color="rewardText">
+      <Text variant="badge" color="rewardText" maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}>
         +{amount}
       </Text>
     </View>

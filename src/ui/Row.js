@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import { useIsLargeText } from './breakpoints';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { SPACING } from './theme';
@@ -16,6 +17,12 @@ export function Row({
   ...props
 }) {
   const chevron = onPress && <Icon name="chevronRight" size={18} color="textMuted" />;
+  const isLargeText = useIsLargeText();
+  const valueText = value && (
+    <Text color="textMuted" numberOfLines={1} style={!isLargeText && styles.trailingValue}>
+      {value}
+    </Text>
+  );
   const content = (
     <>
       {icon && <Icon name={icon} size={20} color={isDestructive ? 'danger' : 'primary'} />}
@@ -28,12 +35,9 @@ export function Row({
             {description}
           </Text>
         )}
+        {isLargeText && valueText}
       </View>
-      {value && (
-        <Text color="textMuted" numberOfLines={1} style={styles.value}>
-          {value}
-        </Text>
-      )}
+      {!isLargeText && valueText}
       {trailing === undefined ? chevron : trailing}
     </>
   );
@@ -61,5 +65,5 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.xs,
   },
   labels: { flex: 1, paddingVertical: SPACING.sm },
-  value: { maxWidth: '45%', marginRight: -SPACING.xs },
+  trailingValue: { maxWidth: '45%', marginRight: -SPACING.xs },
 });

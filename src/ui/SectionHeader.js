@@ -23,5 +23,5 @@ const styles = StyleSheet.create({
     paddingTop: 6,
     paddingLeft: SPACING.xs,
   },
-  title: { flex: 1 },
+  title: { flex: 1, paddingVertical: 10 },
 });

@@ -13,7 +13,7 @@ import { scheduleOnRN } from 'react-native-worklets';
 import { Text } from './Text';
 import { createThemedStyles, MOTION_DURATION_MS, RADIUS, SPACING } from './theme';
 import { SheetToastHost } from './ToastHost';
-import { MAX_CHROME_FONT_SCALE } from './typography';
+import { MAX_CHROME_FONT_SCALE, MAX_HEADLINE_FONT_SCALE } from './typography';
 import { useBottomPadding } from './useBottomPadding';
 import { useSheetPresentation } from './useSheetPresentation';
 
@@ -99,7 +99,13 @@ export function Sheet({
               <View collapsable={false} style={styles.header}>
                 <View style={styles.handle} />
                 {title && (
-                  <Text role="heading" variant="heading" numberOfLines={2} style={styles.title}>
+                  <Text
+                    role="heading"
+                    variant="heading"
+                    numberOfLines={2}
+                    maxFontSizeMultiplier={MAX_HEADLINE_FONT_SCALE}
+                    style={styles.title}
+                  >
                     {title}
                   </Text>
                 )}

@@ -41,3 +41,6 @@ export const MAX_FONT_SCALE = 2;
 
 /** For text that is already large or sits in fixed-size chrome, such as the tab bar. */
 export const MAX_CHROME_FONT_SCALE = 1.3;
+
+/** Keeps a headline larger than the body text below it. */
+export const MAX_HEADLINE_FONT_SCALE = 1.7;

@@ -2,11 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { useCalendar } from '../../hooks/useCalendar';
 import { useDailyGoal } from '../../hooks/useDailyGoal';
-import { useIsNarrowScreen } from '../../ui/breakpoints';
+import { useIsLargeText, useIsNarrowScreen } from '../../ui/breakpoints';
 import { Card } from '../../ui/Card';
 import { ProgressRing } from '../../ui/ProgressRing';
 import { Text } from '../../ui/Text';
 import { RADIUS, SPACING } from '../../ui/theme';
+import { MAX_HEADLINE_FONT_SCALE } from '../../ui/typography';
 import { formatLongDate } from '../../utils/formatDates';
 import { TimerIconButton } from '../timer/TimerIconButton';
 
@@ -23,13 +24,35 @@ function getGoalText(doneCount, dailyGoal) {
 export function DailyGoalCard() {
   const navigation = useNavigation();
   const isNarrow = useIsNarrowScreen();
+  const isLargeText = useIsLargeText();
   const calendar = useCalendar();
   const { doneCount, dailyGoal } = useDailyGoal();
   const { headline, caption } = getGoalText(doneCount, dailyGoal);
   const ringText = `${doneCount}/${dailyGoal}`;
+  const summary = (
+    <View style={isLargeText ? styles.fullWidthSummary : styles.summary}>
+      <Text variant="caption" color="onHeroMuted">
+        {formatLongDate(calendar.today, calendar)}
+      </Text>
+      <Text
+        variant={isNarrow ? 'row' : 'heading'}
+        weight="extrabold"
+        color="onHero"
+        maxFontSizeMultiplier={MAX_HEADLINE_FONT_SCALE}
+      >
+        {headline}
+      </Text>
+      <Text variant={isNarrow ? 'caption' : 'callout'} color="onHeroMuted">
+        {caption}
+      </Text>
+    </View>
+  );
 
   return (
-    <Card variant="hero" style={[styles.card, isNarrow && styles.narrowCard]}>
+    <Card
+      variant="hero"
+      style={[styles.card, isNarrow && styles.narrowCard, isLargeText && styles.wrappingCard]}
+    >
       <View accessible aria-label={`Daily goal: ${doneCount} of ${dailyGoal} done`}>
         <ProgressRing
           progress={doneCount / dailyGoal}
@@ -46,23 +69,14 @@ export function DailyGoalCard() {
           </Text>
         </ProgressRing>
       </View>
-      <View style={styles.text}>
-        <Text variant="caption" color="onHeroMuted">
-          {formatLongDate(calendar.today, calendar)}
-        </Text>
-        <Text variant={isNarrow ? 'row' : 'heading'} weight="extrabold" color="onHero">
-          {headline}
-        </Text>
-        <Text variant={isNarrow ? 'caption' : 'callout'} color="onHeroMuted">
-          {caption}
-        </Text>
-      </View>
+      {!isLargeText && summary}
       <TimerIconButton
         icon="play"
         label="Focus on a task"
         onPress={() => navigation.navigate('Focus')}
         style={styles.playButton}
       />
+      {isLargeText && summary}
     </Card>
   );
 }
@@ -70,6 +84,8 @@ export function DailyGoalCard() {
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
   narrowCard: { gap: SPACING.sm, paddingHorizontal: SPACING.md },
-  text: { flex: 1, marginLeft: SPACING.xs, marginRight: -SPACING.sm },
+  wrappingCard: { flexWrap: 'wrap', justifyContent: 'space-between' },
+  fullWidthSummary: { width: '100%' },
+  summary: { flex: 1, marginLeft: SPACING.xs, marginRight: -SPACING.sm },
   playButton: { borderRadius: RADIUS.pill },
 });

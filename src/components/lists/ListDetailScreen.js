@@ -5,6 +5,7 @@ import { useListOrCopy } from '../../hooks/useLists';
 import { usePartnerTimerListener } from '../../hooks/usePartnerTimer';
 import { useUserId } from '../../hooks/useSession';
 import { useListTasks } from '../../hooks/useTasks';
+import { Button } from '../../ui/Button';
 import { Chip } from '../../ui/Chip';
 import { ChipGroup } from '../../ui/ChipGroup';
 import { EmptyState } from '../../ui/EmptyState';
@@ -92,7 +93,7 @@ export function ListDetailScreen({ navigation, route }) {
     </ScreenHeader>
   );
   return (
-    <Screen header={header}>
+    <Screen isScrollable={!list} header={header}>
       {list ? (
         <ListContent list={list} />
       ) : (
@@ -100,7 +101,9 @@ export function ListDetailScreen({ navigation, route }) {
           illustration="sleeping"
           title="This list was deleted"
           message="The Blocks you earned from it are still yours."
-        />
+        >
+          <Button label="Go back" variant="soft" onPress={navigation.goBack} />
+        </EmptyState>
       )}
     </Screen>
   );

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { usePartner } from '../../hooks/usePartner';
 import { useProfile } from '../../hooks/useProfile';
+import { useIsLoaded } from '../../hooks/useSync';
 import { useListTasks } from '../../hooks/useTasks';
 import { Avatar } from '../../ui/Avatar';
 import { PageTitle } from '../../ui/PageTitle';
@@ -18,6 +19,8 @@ function MemberAvatars({ partner }) {
 export function ListSummary({ list }) {
   const partner = usePartner(list.matchId);
   const { open, done } = useListTasks(list.id);
+  if (!useIsLoaded('tasks')) return <PageTitle title={list.name} subtitle="Loading tasks…" />;
+
   const openText = `${formatNumber(open.length)} open`;
   if (!partner)
     return (

@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { ActivityIndicator, View } from 'react-native';
 import { useAvatarPicker } from '../../hooks/useAvatarPicker';
 import { useServices } from '../../hooks/useServices';
 import { Avatar } from '../../ui/Avatar';
@@ -6,19 +6,28 @@ import { FieldError } from '../../ui/FieldError';
 import { Icon } from '../../ui/Icon';
 import { Text } from '../../ui/Text';
 import { TextButton } from '../../ui/TextButton';
-import { createThemedStyles, RADIUS, SPACING } from '../../ui/theme';
+import { createThemedStyles, RADIUS, SPACING, useTheme } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
 
 export function AvatarField({ person, onChange }) {
   const styles = useStyles();
+  const { colors } = useTheme();
   const { openSettings } = useServices().push;
-  const { openPicker, isDenied, hasFailed } = useAvatarPicker(onChange);
+  const { openPicker, isBusy, isDenied, hasFailed } = useAvatarPicker(onChange);
   return (
     <View style={styles.field}>
-      <Touchable label={person.avatarUrl ? 'Change photo' : 'Add a photo'} onPress={openPicker}>
+      <Touchable
+        label={person.avatarUrl ? 'Change photo' : 'Add a photo'}
+        aria-busy={isBusy}
+        onPress={openPicker}
+      >
         <Avatar person={person} isOwn size={104} />
         <View style={styles.cameraBadge}>
-          <Icon name="camera" size={19} color="onPrimary" />
+          {isBusy ? (
+            <ActivityIndicator color={colors.onPrimary} />
+          ) : (
+            <Icon name="camera" size={20} color="onPrimary" />
+          )}
         </View>
       </Touchable>
       {person.avatarUrl && <TextButton label="Remove photo" onPress={() => onChange(null)} />}

@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, {
   interpolate,
@@ -11,9 +11,9 @@ import { BlockIcon } from '../../ui/artwork/BlockIcon';
 import { RewardBadge } from '../../ui/RewardBadge';
 import { StatPill } from '../../ui/StatPill';
 import { formatCount } from '../../utils/formatNumbers';
+import { useCountedBalance } from './useCountedBalance';
 
 const RISE_DURATION_MS = 300;
-const CREDIT_DISPLAY_MS = 600;
 
 function RisingCredit({ amount }) {
   const progress = useSharedValue(0);
@@ -32,16 +32,7 @@ function RisingCredit({ amount }) {
 /** A credit first rises to the pill as a badge, and is then added to the displayed balance. */
 export function BlocksPill() {
   const { blocksBalance } = useProfile();
-  const [displayedBalance, setDisplayedBalance] = useState(blocksBalance);
-  if (blocksBalance < displayedBalance) setDisplayedBalance(blocksBalance);
-  const creditAmount = blocksBalance - displayedBalance;
-
-  useEffect(() => {
-    if (creditAmount <= 0) return undefined;
-    const timeoutId = setTimeout(() => setDisplayedBalance(blocksBalance), CREDIT_DISPLAY_MS);
-    return () => clearTimeout(timeoutId);
-  }, [blocksBalance, creditAmount]);
-
+  const { displayedBalance, creditAmount } = useCountedBalance(blocksBalance);
   return (
     <View>
       <StatPill

@@ -9,10 +9,10 @@ import { Footnote } from '../../ui/Footnote';
 import { RowGroup } from '../../ui/RowGroup';
 import { Screen } from '../../ui/Screen';
 import { ScreenHeader } from '../../ui/ScreenHeader';
-import { SkeletonRows } from '../../ui/SkeletonRows';
 import { SPACING } from '../../ui/theme';
 import { getErrorMessage } from '../../utils/callableErrors';
 import { OfflineStrip } from '../sync/OfflineStrip';
+import { RowsPlaceholder } from '../sync/RowsPlaceholder';
 import { BlockedUserRow } from './BlockedUserRow';
 
 function UnblockDialog({ blockedUser, onClose }) {
@@ -23,7 +23,8 @@ function UnblockDialog({ blockedUser, onClose }) {
   });
   return (
     <ConfirmDialog
-      icon="ban"
+      isDestructive={false}
+      icon="userPlus"
       title={`Unblock ${blockedUser.displayName}?`}
       message="You could be matched with each other again. Your old conversation stays closed."
       confirmLabel="Yes, unblock"
@@ -38,7 +39,7 @@ function UnblockDialog({ blockedUser, onClose }) {
 function BlockedUserList({ onUnblock }) {
   const { blockedUsers, isLoaded } = useBlockedUsers();
   const isOffline = useIsOffline();
-  if (!isLoaded) return <SkeletonRows />;
+  if (!isLoaded) return <RowsPlaceholder errorTitle="Couldn't load your blocked users" />;
   if (blockedUsers.length === 0) {
     return (
       <EmptyState

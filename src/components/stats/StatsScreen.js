@@ -6,13 +6,12 @@ import { useIsLoaded } from '../../hooks/useSync';
 import { Row } from '../../ui/Row';
 import { RowGroup } from '../../ui/RowGroup';
 import { Screen } from '../../ui/Screen';
-import { Skeleton } from '../../ui/Skeleton';
-import { RADIUS } from '../../ui/theme';
 import { TabHeader } from '../common/TabHeader';
 import { OfflineStrip } from '../sync/OfflineStrip';
 import { CompletionCard } from './CompletionCard';
 import { FirstTaskCard } from './FirstTaskCard';
 import { FocusWeekCard } from './FocusWeekCard';
+import { StatsPlaceholder } from './StatsPlaceholder';
 import { StatTile } from './StatTile';
 import { StreakCard } from './StreakCard';
 
@@ -51,22 +50,12 @@ function StatsContent({ navigation }) {
   );
 }
 
-function StatsSkeleton() {
-  return (
-    <View accessible role="progressbar" aria-label="Loading" style={styles.content}>
-      <Skeleton height={156} radius={RADIUS.hero} />
-      <Skeleton height={72} />
-      <Skeleton height={210} />
-    </View>
-  );
-}
-
 export function StatsScreen({ navigation }) {
   const isLoaded = useIsLoaded('dailyStats');
   return (
     <Screen isScrollable header={<TabHeader title="Stats" />} contentStyle={styles.content}>
       <OfflineStrip />
-      {isLoaded ? <StatsContent navigation={navigation} /> : <StatsSkeleton />}
+      {isLoaded ? <StatsContent navigation={navigation} /> : <StatsPlaceholder />}
     </Screen>
   );
 }

@@ -21,6 +21,7 @@ function StepRow({ step, position, error, isNew, onChange, onRemove, onSubmit })
           onChange={(done) => onChange({ done })}
         />
         <TextInput
+          multiline
           autoFocus={isNew}
           label={`Step ${position}`}
           placeholder="What's the next small step?"
@@ -28,7 +29,9 @@ function StepRow({ step, position, error, isNew, onChange, onRemove, onSubmit })
           value={step.title}
           onChangeText={(title) => onChange({ title })}
           onSubmitEditing={() => step.title !== '' && onSubmit()}
-          blurOnSubmit={step.title === ''}
+          blurOnSubmit
+          submitBehavior={step.title === '' ? undefined : 'submit'}
+          scrollEnabled={false}
           enterKeyHint="next"
           style={[styles.input, step.done && styles.doneInput]}
         />
@@ -100,7 +103,7 @@ export function StepsField({ form: { values, errors, setFieldValue } }) {
 
 const styles = StyleSheet.create({
   row: { minHeight: 53, flexDirection: 'row', alignItems: 'center', paddingRight: SPACING.xs },
-  input: { flex: 1 },
+  input: { flex: 1, paddingTop: SPACING.lg, paddingBottom: SPACING.lg },
   doneInput: { textDecorationLine: 'line-through' },
   error: { paddingHorizontal: SPACING.lg },
   addButton: {

@@ -156,7 +156,9 @@ export function TaskEditScreen({ navigation, route }) {
         illustration="sleeping"
         title="This task was deleted"
         message="There is nothing left to do here."
-      />
+      >
+        <Button label="Go back" variant="soft" onPress={navigation.goBack} />
+      </EmptyState>
     </Screen>
   );
 }
