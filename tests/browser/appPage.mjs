@@ -23,3 +23,8 @@ export async function addTask(page, text) {
   await input.fill(text);
   await input.press('Enter');
 }
+
+/** Presses the button whose name starts with `label`, whatever value follows it. */
+export async function pressRow(page, label) {
+  await page.getByRole('button', { name: new RegExp(`^${label}`) }).click();
+}

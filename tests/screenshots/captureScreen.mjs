@@ -21,12 +21,16 @@ async function resizeViewport(page, viewport) {
   await page.waitForTimeout(ANIMATION_SETTLE_MS);
 }
 
-/** Saves the current screen as `<name>.<width>x<height>.<light|dark>.png` for each of SIZES. */
-export async function captureScreen(page, name) {
+/**
+ * Saves the current screen as `<name>.<width>x<height>.<light|dark>.png` for each of SIZES.
+ * `scrollTarget` is an optional locator that is scrolled to the center at each size.
+ */
+export async function captureScreen(page, name, scrollTarget) {
   const initialViewport = page.viewportSize();
   for (const size of SIZES) {
     const [width, height] = size.split('x').map(Number);
     await resizeViewport(page, { width, height });
+    await scrollTarget?.evaluate((element) => element.scrollIntoView({ block: 'center' }));
     for (const colorScheme of ['dark', 'light']) {
       await page.emulateMedia({ colorScheme });
       await page.evaluate(
@@ -36,4 +40,12 @@ export async function captureScreen(page, name) {
     }
   }
   await resizeViewport(page, initialViewport);
+}
+
+/** Like captureScreen, while pressing the toast that displays `message`, which then stays open. */
+export async function captureToast(page, name, message) {
+  await page.getByText(message).hover();
+  await page.mouse.down();
+  await captureScreen(page, name);
+  await page.mouse.up();
 }
