@@ -22,3 +22,8 @@ export async function scrollMessages(page, distance) {
   await getMessageList(page).hover();
   await page.mouse.wheel(0, distance);
 }
+
+export async function selectMenuAction(page, label) {
+  await getButton(page, 'Conversation options').click();
+  await getButton(page, label).click();
+}
