@@ -48,8 +48,12 @@ function reopenTask(taskId) {
   return enqueueEdit('updateTask', taskId, { done: false });
 }
 
-function deleteTask(taskId) {
-  showToast('Task deleted', { label: 'Undo', onPress: () => enqueueEdit('restoreTask', taskId) });
+function deleteTask(taskId, { undoDurationMs } = {}) {
+  showToast('Task deleted', {
+    label: 'Undo',
+    onPress: () => enqueueEdit('restoreTask', taskId),
+    durationMs: undoDurationMs,
+  });
   return enqueueEdit('deleteTask', taskId);
 }
 

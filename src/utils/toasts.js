@@ -7,9 +7,10 @@ const DURATION_WITH_ACTION_MS = 6000;
 /** `toast` is `{message, action, expiresAt}`, or null. */
 export const useToastStore = create(() => ({ toast: null }));
 
-/** `action` is an optional `{label, onPress}`, such as Undo. */
+/** `action` is an optional `{label, onPress, durationMs?}`, such as Undo. */
 export function showToast(message, action) {
-  const expiresAt = Date.now() + (action ? DURATION_WITH_ACTION_MS : DURATION_MS);
+  const durationMs = action ? (action.durationMs ?? DURATION_WITH_ACTION_MS) : DURATION_MS;
+  const expiresAt = Date.now() + durationMs;
   useToastStore.setState({ toast: { message, action, expiresAt } });
   AccessibilityInfo.announceForAccessibility(message);
 }

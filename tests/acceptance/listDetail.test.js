@@ -2,6 +2,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import * as taskDetails from '../../src/utils/tasks/taskDetails';
+import { useToastStore } from '../../src/utils/toasts';
 import { startAppInList } from '../support/listScenario';
 import { findBalance, findTask } from '../support/screenQueries';
 import { waitForServerDocument } from '../support/serverQueries';
@@ -111,6 +112,15 @@ describe('deleting a task', () => {
     });
 
     expect(getTitles()).toEqual(['Second']);
+  });
+
+  it('leaves a screen reader user 30 seconds for Undo', async () => {
+    await startAppInList({ title: 'First' });
+    const deletedAt = Date.now();
+
+    fireEvent(screen.getByRole('button', { name: 'Edit First' }), 'accessibilityAction');
+
+    expect(useToastStore.getState().toast.expiresAt - deletedAt).toBeGreaterThanOrEqual(30_000);
   });
 
   it('is undone with the reward intact', async () => {

@@ -15,6 +15,9 @@ import { TaskDetails } from './TaskDetails';
 
 const ACCESSIBILITY_ACTIONS = [{ name: 'delete', label: 'Delete' }];
 
+// A screen reader user has to navigate to the toast first.
+const SCREEN_READER_DELETE_OPTIONS = { undoDurationMs: 30_000 };
+
 function StarButton({ task }) {
   const { updateTask } = useTaskActions();
   return (
@@ -57,7 +60,7 @@ export const TaskRow = memo(function TaskRow({ task, snippet, showsList, hidesDu
           .filter(Boolean)
           .join(', ')}
         accessibilityActions={ACCESSIBILITY_ACTIONS}
-        onAccessibilityAction={() => deleteTask(task.id)}
+        onAccessibilityAction={() => deleteTask(task.id, SCREEN_READER_DELETE_OPTIONS)}
         onPress={() => navigation.navigate('TaskEdit', { taskId: task.id })}
         style={styles.body}
       >
