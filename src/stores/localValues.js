@@ -14,6 +14,7 @@ export function getLocalValue(key) {
 
 /** A `value` of undefined removes the key. */
 export function setLocalValue(key, value) {
+  if (value === getLocalValue(key)) return;
   if (value === undefined) getSyncEngine().updateCache('localValues', { removedIds: [key] });
   else cacheDocuments('localValues', [{ id: key, value }]);
 }

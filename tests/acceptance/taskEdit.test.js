@@ -1,5 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
+import { waitForStorageWithout } from '../support/deviceQueries';
 import { startAppInList } from '../support/listScenario';
 import { findButton, findHeading, findTask, waitForTextRemoval } from '../support/screenQueries';
 import { waitForServerDocument } from '../support/serverQueries';
@@ -143,6 +144,17 @@ it('asks before closing a changed form', async () => {
   await pressButton('Close');
 
   expect(await findHeading('Discard your changes?')).toBeOnTheScreen();
+});
+
+it('does not restore discarded changes', async () => {
+  await enterText('Title', 'Read ch. 4');
+  await pressButton('Close');
+  await pressButton('Discard');
+  await waitForStorageWithout(device, 'Read ch. 4');
+
+  await openTask('Read ch. 3');
+
+  expect(await screen.findByLabelText('Title')).toHaveDisplayValue('Read ch. 3');
 });
 
 it('deletes the task after confirmation', async () => {

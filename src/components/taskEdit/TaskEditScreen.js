@@ -3,6 +3,7 @@ import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useForm } from '../../hooks/useForm';
 import { useSyncActions } from '../../hooks/useSync';
+import { useTaskDraft } from '../../hooks/useTaskDraft';
 import { useTaskActions, useTaskOrCopy } from '../../hooks/useTasks';
 import { useTimerActions } from '../../hooks/useTimer';
 import { Banner } from '../../ui/Banner';
@@ -41,6 +42,7 @@ function TaskForm({ initialValues, task, onClose }) {
   const isDeletedElsewhere = !task && !isFinished;
   const isTaskOpen = task?.done === false;
   const form = useForm({ initialValues, schema: taskFormSchema, onSubmit: saveTask });
+  useTaskDraft(task, form);
   const changes = getTaskChanges(initialValues, form.values);
   const hasChanges = Object.keys(changes).length > 0;
 
