@@ -37,6 +37,18 @@ test.describe('with two browser contexts', () => {
     await expect(getMessage(page, 'Deal')).toBeInViewport();
   });
 
+  test('shows the partner a shared task that was added offline', async ({ page, context }) => {
+    await getButton(page, 'Shared list').click();
+    await getButton(partnerPage, 'Shared list').click();
+    await context.setOffline(true);
+    await addTask(page, 'Fix the login form');
+    await page.getByText('Pending', { exact: true }).waitFor();
+
+    await context.setOffline(false);
+
+    await expect(getButton(partnerPage, 'Edit Fix the login form, Added by Maya')).toBeVisible();
+  });
+
   test('credits the partner who completes a shared task', async ({ page }) => {
     await getButton(page, 'Shared list').click();
     await getButton(partnerPage, 'Shared list').click();
