@@ -1,7 +1,7 @@
 import { getPartnerId } from '@focus-buddy-do/functions/domain/matches';
 import { useShallow } from 'zustand/shallow';
 import { useDocumentStore } from '../stores/documentStore';
-import { getFirstName } from '../utils/names';
+import { formatFirstName } from '../utils/names';
 import { useUserId } from './useSession';
 
 const DELETED_USER_NAME = 'Deleted user';
@@ -13,7 +13,7 @@ function getPartner(match, userId) {
     id,
     isDeleted: !profile,
     displayName: profile?.displayName ?? DELETED_USER_NAME,
-    firstName: profile ? getFirstName(profile.displayName) : DELETED_USER_NAME,
+    firstName: profile ? formatFirstName(profile.displayName) : DELETED_USER_NAME,
     avatarUrl: profile?.avatarUrl ?? null,
   };
 }
