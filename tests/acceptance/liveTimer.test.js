@@ -1,5 +1,4 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useTimerControls } from '../../src/hooks/useTimerControls';
 import { getTaskDetails } from '../../src/utils/tasks/taskDetails';
 import { readDocument } from '../support/adminDatabase.mjs';
@@ -8,7 +7,7 @@ import { waitForServerSessions } from '../support/serverQueries';
 import { startSignedInApp } from '../support/testDevice';
 import { createTestUser, matchUsers } from '../support/testUsers.mjs';
 import { startPastSession, writeTimerEvent } from '../support/timerFixtures.mjs';
-import { enterText, openTab, pressButton } from '../support/userActions';
+import { enterText, openTab, pressButton, setKeyboardVisible } from '../support/userActions';
 
 // These call the real functions, and count the renders of the panel and of task rows.
 jest.mock('../../src/hooks/useTimerControls', () => {
@@ -26,10 +25,6 @@ let matchId;
 let task;
 let device;
 let lastOwnEvent;
-
-function setKeyboardVisible(isVisible) {
-  useKeyboardState.mockImplementation((selectValue) => selectValue({ isVisible, height: 0 }));
-}
 
 const findTimer = (name) => screen.findByRole('timer', { name });
 

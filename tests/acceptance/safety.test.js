@@ -4,7 +4,7 @@ import { selectMenuAction, startAppInConversation } from '../support/conversatio
 import { findButton, findHeading } from '../support/screenQueries';
 import { createTestConversation } from '../support/testConversation.mjs';
 import { setServiceReachable } from '../support/testNetwork';
-import { enterText, pressButton, pressControl } from '../support/userActions';
+import { enterText, pressButton, pressControl, setKeyboardVisible } from '../support/userActions';
 
 let conversation;
 let device;
@@ -66,6 +66,7 @@ describe('unmatching', () => {
 
 describe('reporting', () => {
   beforeEach(() => selectMenuAction('Report'));
+  afterEach(() => setKeyboardVisible(false));
 
   async function submitReport() {
     await pressControl('radio', 'Spam or scam');
@@ -78,6 +79,16 @@ describe('reporting', () => {
     await pressButton('Send report');
 
     expect(await screen.findByRole('alert', { name: 'Choose a reason' })).toBeOnTheScreen();
+  });
+
+  // The Jest presets report a fontScale of 2.
+  it('hides the reasons above the keyboard when the text is large', async () => {
+    await screen.findByRole('radio', { name: 'Spam or scam' });
+
+    setKeyboardVisible(true);
+    await enterText('Details', 'Sells a course');
+
+    expect(screen.queryByRole('radio')).toBeNull();
   });
 
   it('stores the reason', async () => {

@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { findButton } from './screenQueries';
 
 export async function pressControl(role, name) {
@@ -17,6 +18,11 @@ export const openTask = (title) => pressButton(startsWith(`Edit ${title}`));
 /** Replaces the text of the input labelled `label`. */
 export async function enterText(label, text) {
   fireEvent.changeText(await screen.findByLabelText(label), text);
+}
+
+/** Takes effect at the next render. */
+export function setKeyboardVisible(isVisible) {
+  useKeyboardState.mockImplementation((selectValue) => selectValue({ isVisible, height: 0 }));
 }
 
 export async function addTask(text) {

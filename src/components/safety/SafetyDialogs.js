@@ -19,7 +19,7 @@ function RequestDialog({ sendRequest, successMessage, onClose, ...dialogProps })
       {...dialogProps}
       isBusy={isBusy}
       isConfirmDisabled={isOffline}
-      error={error && getErrorMessage(error)}
+      error={!isOffline && error && getErrorMessage(error)}
       onConfirm={runAction}
       onCancel={onClose}
     >
