@@ -6,6 +6,7 @@ import { MeasuredView } from '../../ui/MeasuredView';
 import { ProgressBar } from '../../ui/ProgressBar';
 import { Text } from '../../ui/Text';
 import { MIN_TOUCH_SIZE, SPACING } from '../../ui/theme';
+import { MAX_CHROME_FONT_SCALE } from '../../ui/typography';
 import { formatCount } from '../../utils/formatNumbers';
 import { getFittedWidth, POSTER_ASPECT_RATIO } from '../../utils/wall/wallGeometry';
 import { OfflineStrip } from '../sync/OfflineStrip';
@@ -48,8 +49,8 @@ export function BuildProgress({ build }) {
           <Text role="heading" variant="heading" numberOfLines={1} style={styles.title}>
             {build.title}
           </Text>
-          <Text variant="caption" color="textMuted">
-            <Text variant="caption" weight="bold">
+          <Text variant="caption" color="textMuted" maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}>
+            <Text variant="caption" weight="bold" maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}>
               {revealedTiles.length} of {tileCount}
             </Text>{' '}
             tiles

@@ -97,6 +97,7 @@ const useStyles = createThemedStyles((colors) => ({
     alignItems: 'center',
     justifyContent: 'center',
     columnGap: SPACING.xs,
+    paddingHorizontal: 2,
     borderRadius: 12,
     backgroundColor: colors.tile,
   },

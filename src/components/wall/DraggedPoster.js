@@ -2,7 +2,7 @@ import { StyleSheet } from 'react-native';
 import Animated, { interpolate, useAnimatedStyle } from 'react-native-reanimated';
 import { FramedPoster } from './FramedPoster';
 
-const LIFTED_SCALE = 1.14;
+const LIFTED_SCALE = 1.08;
 const LIFTED_ANGLE_DEG = 7;
 
 /** The copy of a poster that follows the pointer. `drag` comes from usePosterDrag. */

@@ -17,6 +17,7 @@ import { Button } from '../../ui/Button';
 import { MeasuredView } from '../../ui/MeasuredView';
 import { Text } from '../../ui/Text';
 import { SPACING } from '../../ui/theme';
+import { MAX_HEADLINE_FONT_SCALE } from '../../ui/typography';
 import { formatCount } from '../../utils/formatNumbers';
 import {
   FRAME_ASPECT_RATIO,
@@ -82,8 +83,13 @@ export function FinishedBuild({ build, onHang }) {
           />
         )}
       </MeasuredView>
-      <View>
-        <Text role="heading" variant="heading" align="center">
+      <View style={styles.summary}>
+        <Text
+          role="heading"
+          variant="heading"
+          align="center"
+          maxFontSizeMultiplier={MAX_HEADLINE_FONT_SCALE}
+        >
           {headline}
         </Text>
         <Text variant="callout" color="textMuted" align="center">
@@ -102,5 +108,6 @@ const styles = StyleSheet.create({
     marginHorizontal: SPACING.xxl,
     marginVertical: SPACING.xs,
   },
+  summary: { gap: 2, marginBottom: SPACING.xs },
   frame: { position: 'absolute' },
 });

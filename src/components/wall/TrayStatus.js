@@ -1,13 +1,14 @@
 import { WALL_SLOT_COUNT } from '@focus-buddy-do/functions/domain/wall';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
+import { Icon } from '../../ui/Icon';
 import { IconButton } from '../../ui/IconButton';
 import { Text } from '../../ui/Text';
-import { SPACING } from '../../ui/theme';
+import { createThemedStyles, RADIUS, SPACING } from '../../ui/theme';
 import { MAX_CHROME_FONT_SCALE } from '../../ui/typography';
 
 function getStatusText({ isOffline, hasSelection, hungCount, trayCount }) {
   const isFull = hungCount === WALL_SLOT_COUNT;
-  if (isOffline) return { title: "You're offline", hint: 'Reconnect to rearrange your wall.' };
+  if (isOffline) return { title: "You're offline", hint: 'Reconnect to rearrange.' };
   if (hasSelection) return { title: 'Tap a spot', hint: 'A taken spot swaps posters.' };
   if (trayCount === 0) {
     return {
@@ -21,9 +22,11 @@ function getStatusText({ isOffline, hasSelection, hungCount, trayCount }) {
 }
 
 export function TrayStatus({ onCancelSelection, ...status }) {
+  const styles = useStyles();
   const { title, hint } = getStatusText(status);
   return (
-    <View style={styles.status}>
+    <View style={[styles.status, status.isOffline && styles.offlineStatus]}>
+      {status.isOffline && <Icon name="wifiOff" size={18} />}
       <View accessible style={styles.text}>
         <Text
           variant="callout"
@@ -37,7 +40,7 @@ export function TrayStatus({ onCancelSelection, ...status }) {
           variant="badge"
           weight="medium"
           color="textMuted"
-          numberOfLines={2}
+          numberOfLines={status.isOffline ? 1 : 2}
           maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}
         >
           {hint}
@@ -50,7 +53,14 @@ export function TrayStatus({ onCancelSelection, ...status }) {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles((colors) => ({
   status: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
+  offlineStatus: {
+    gap: 10,
+    marginVertical: SPACING.sm,
+    paddingHorizontal: 14,
+    borderRadius: RADIUS.input,
+    backgroundColor: colors.surfaceMuted,
+  },
   text: { flex: 1 },
-});
+}));

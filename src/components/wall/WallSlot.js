@@ -6,6 +6,9 @@ import { createThemedStyles } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
 import { HungPoster } from './HungPoster';
 
+// The highlight must be larger than the lifted poster that covers its slot.
+const HOVERED_HIGHLIGHT_SCALE = 1.24;
+
 /** While `selectedBuild` waits for a slot, every slot is highlighted as a target for it. */
 export function WallSlot({
   slotIndex,
@@ -27,9 +30,13 @@ export function WallSlot({
     'worklet';
     return rect;
   }).enabled(isMovable);
-  const highlightStyle = useAnimatedStyle(() => ({
-    opacity: isTarget || hoveredSlotIndex.get() === slotIndex ? 1 : 0,
-  }));
+  const highlightStyle = useAnimatedStyle(() => {
+    const isHovered = hoveredSlotIndex.get() === slotIndex;
+    return {
+      opacity: isTarget || isHovered ? 1 : 0,
+      transform: [{ scale: isHovered ? HOVERED_HIGHLIGHT_SCALE : 1 }],
+    };
+  });
   const bounds = { left: rect.x, top: rect.y, width: rect.width, height: rect.height };
 
   return (

@@ -10,7 +10,7 @@ const COMPACT_SCALE = 0.62;
 
 /** Returns the height that content centered above the shelf must leave free. */
 export function getShelfClearance(isCompact) {
-  return isCompact ? 14 : 76;
+  return isCompact ? 14 : 84;
 }
 
 /** Spans the bottom of its parent. The compact shelf keeps its objects in the corners. */

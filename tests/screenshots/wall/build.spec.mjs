@@ -4,6 +4,7 @@ import { openWall } from '../../browser/wallPage.mjs';
 import { writeDocument } from '../../support/adminDatabase.mjs';
 import { storeBuild } from '../../support/testWall.mjs';
 import { captureScreen } from '../captureScreen.mjs';
+import { createExtremeUser } from '../extremeContent.mjs';
 import { suspendCall } from '../interceptRequests.mjs';
 import { createUserWithBalance, LONGEST_POSTER_TITLE } from './sampleWall.mjs';
 
@@ -39,7 +40,7 @@ test('last tile', async ({ page, context }) => {
 });
 
 test('build with extreme content', async ({ page }) => {
-  const user = await createUserWithBalance(99_999);
+  const user = await createExtremeUser();
   const buildPath = `builds/${(await storeBuild(user, 'northern-lights', 15)).id}`;
   await writeDocument(buildPath, { title: LONGEST_POSTER_TITLE, cols: 6, rows: 6, tileCost: 100 });
   await openWall(page, user.googleAccount, 'Build');

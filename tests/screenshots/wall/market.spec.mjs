@@ -4,6 +4,7 @@ import { openWall } from '../../browser/wallPage.mjs';
 import { readDocument, writeDocument } from '../../support/adminDatabase.mjs';
 import { storeBuild } from '../../support/testWall.mjs';
 import { captureScreen } from '../captureScreen.mjs';
+import { createExtremeUser } from '../extremeContent.mjs';
 import { suspendCall } from '../interceptRequests.mjs';
 import { createUserWithBalance, createUserWithWall, LONGEST_POSTER_TITLE } from './sampleWall.mjs';
 
@@ -34,7 +35,7 @@ test('Market during a build', async ({ page, context }) => {
 });
 
 test('Market with extreme content', async ({ page }) => {
-  const user = await createUserWithBalance(99_999);
+  const user = await createExtremeUser();
   const poster = await readDocument(POSTER_PATH);
   await writeDocument(POSTER_PATH, {
     title: LONGEST_POSTER_TITLE,

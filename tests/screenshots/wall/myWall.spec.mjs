@@ -4,7 +4,8 @@ import { dragOver, openWall } from '../../browser/wallPage.mjs';
 import { queryDocuments, readDocument, writeDocument } from '../../support/adminDatabase.mjs';
 import { storeBuild, storeHungBuilds } from '../../support/testWall.mjs';
 import { captureScreen, saveScreenshot } from '../captureScreen.mjs';
-import { createUserWithBalance, createUserWithWall, LONGEST_POSTER_TITLE } from './sampleWall.mjs';
+import { createExtremeUser } from '../extremeContent.mjs';
+import { createUserWithWall, LONGEST_POSTER_TITLE } from './sampleWall.mjs';
 
 test('wall in use', async ({ page, context }) => {
   await openWall(page, (await createUserWithWall()).googleAccount, 'My Wall');
@@ -18,21 +19,21 @@ test('wall in use', async ({ page, context }) => {
 
   // The pointer's position is valid for one viewport only.
   await dragOver(page, getButton(page, 'Hang The Lighthouse'), getButton(page, 'Spot 9: empty'));
-  await page.mouse.move(262, 470);
+  await page.mouse.move(296, 440, { steps: 20 });
   await saveScreenshot(page, 'wall-board-dragging.390x844.light');
   await page.mouse.up();
   await page.getByText('6 of 12 spots filled').waitFor();
   await captureScreen(page, 'wall-board-hung');
 
   await context.setOffline(true);
-  await page.getByText('Reconnect to rearrange your wall.').waitFor();
+  await page.getByText('Reconnect to rearrange.').waitFor();
   await captureScreen(page, 'wall-board-offline');
   await getButton(page, 'Spot 1: Window Cat').click();
   await captureScreen(page, 'wall-poster-offline');
 });
 
 test('full wall with extreme content', async ({ page }) => {
-  const user = await createUserWithBalance(99_999);
+  const user = await createExtremeUser();
   const posterIds = (await queryDocuments('posters', ['active', '==', true])).map(({ id }) => id);
   await storeHungBuilds(user, posterIds.slice(0, 12));
   for (const posterId of posterIds.slice(12)) await storeBuild(user, posterId);
