@@ -1,4 +1,5 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { interceptSnapshots } from '../support/callInterception';
 import { findButton, findHeading } from '../support/screenQueries';
 import { startSignedInApp } from '../support/testDevice';
 import { createTestUser } from '../support/testUsers.mjs';
@@ -17,19 +18,6 @@ async function openMarket() {
   const device = await startSignedInApp(user);
   await openWallSection('Market');
   return device;
-}
-
-/** Passes each snapshot of the posters listener to `handleSnapshot(snapshot, {onChange, onError})`. */
-function interceptPosterSnapshots({ services: { backend } }, handleSnapshot) {
-  const { subscribeToQuery } = backend;
-  return jest.spyOn(backend, 'subscribeToQuery').mockImplementation((query, onChange, onError) => {
-    const interceptSnapshot = (snapshot) => handleSnapshot(snapshot, { onChange, onError });
-    return subscribeToQuery(
-      query,
-      query.path === 'posters' ? interceptSnapshot : onChange,
-      onError,
-    );
-  });
 }
 
 it('lists only the active posters, with their terms', async () => {
@@ -69,7 +57,7 @@ it('starts a new build of a finished poster', async () => {
 });
 
 it('displays a skeleton until the posters arrive', async () => {
-  interceptPosterSnapshots(await startSignedInApp(user), () => {});
+  interceptSnapshots(await startSignedInApp(user), 'posters', () => {});
 
   await openWallSection('Market');
 
@@ -77,7 +65,7 @@ it('displays a skeleton until the posters arrive', async () => {
 });
 
 it('displays the empty state for an empty catalogue', async () => {
-  interceptPosterSnapshots(await startSignedInApp(user), (snapshot, { onChange }) =>
+  interceptSnapshots(await startSignedInApp(user), 'posters', (snapshot, { onChange }) =>
     onChange({ ...snapshot, changedDocuments: [] }),
   );
 
@@ -87,8 +75,10 @@ it('displays the empty state for an empty catalogue', async () => {
 });
 
 it('recovers from a listener error', async () => {
-  const interception = interceptPosterSnapshots(await startSignedInApp(user), (_, { onError }) =>
-    onError(new Error('resource-exhausted')),
+  const interception = interceptSnapshots(
+    await startSignedInApp(user),
+    'posters',
+    (_, { onError }) => onError(new Error('resource-exhausted')),
   );
   await openWallSection('Market');
   await findHeading("Couldn't load the posters");
@@ -115,7 +105,7 @@ it('does not download a cached poster again after a restart', async () => {
   await findButton('Select: Pond');
   await device.restartApp();
   const snapshots = [];
-  interceptPosterSnapshots(device, (snapshot) => snapshots.push(snapshot));
+  interceptSnapshots(device, 'posters', (snapshot) => snapshots.push(snapshot));
 
   await openWallSection('Market');
   await waitFor(() => expect(snapshots.at(-1)).toMatchObject({ isFromCache: false }));

@@ -23,9 +23,9 @@ function waitForServerTexts(texts) {
 }
 
 it('sends a starter from the first-message prompt', async () => {
-  await pressButton('Send “What are you working on?”');
+  await pressButton("Send “What's your plan?”");
 
-  await waitForServerTexts(['What are you working on?']);
+  await waitForServerTexts(["What's your plan?"]);
 });
 
 it('displays a message as sending before the server responds', async () => {

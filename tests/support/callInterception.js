@@ -23,3 +23,12 @@ export function dropNextResponse({ services: { backend } }) {
     throw new Error(`The response of ${name} was dropped`);
   });
 }
+
+/** Passes each snapshot of a later listener on `path` to `handleSnapshot(snapshot, {onChange, onError})`. */
+export function interceptSnapshots({ services: { backend } }, path, handleSnapshot) {
+  const { subscribeToQuery } = backend;
+  return jest.spyOn(backend, 'subscribeToQuery').mockImplementation((query, onChange, onError) => {
+    const interceptSnapshot = (snapshot) => handleSnapshot(snapshot, { onChange, onError });
+    return subscribeToQuery(query, query.path === path ? interceptSnapshot : onChange, onError);
+  });
+}

@@ -1,8 +1,9 @@
 import { useState } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import { Illustration } from '../../ui/artwork/Illustration';
 import { Text } from '../../ui/Text';
 import { SPACING } from '../../ui/theme';
+import { MAX_HEADLINE_FONT_SCALE } from '../../ui/typography';
 
 const MIN_HEIGHT_FOR_ILLUSTRATION = 380;
 
@@ -11,7 +12,9 @@ const MIN_HEIGHT_FOR_ILLUSTRATION = 380;
  * so it scrolls and omits the illustration before it hides its actions (`children`).
  */
 export function ConversationNotice({ illustration, title, message, children }) {
+  const { fontScale } = useWindowDimensions();
   const [height, setHeight] = useState(MIN_HEIGHT_FOR_ILLUSTRATION);
+  const hasIllustration = height / fontScale >= MIN_HEIGHT_FOR_ILLUSTRATION;
   return (
     <ScrollView
       onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
@@ -19,8 +22,14 @@ export function ConversationNotice({ illustration, title, message, children }) {
       style={styles.container}
       contentContainerStyle={styles.content}
     >
-      {height >= MIN_HEIGHT_FOR_ILLUSTRATION && <Illustration name={illustration} width={160} />}
-      <Text role="heading" variant="heading" align="center" style={styles.title}>
+      {hasIllustration && <Illustration name={illustration} width={160} />}
+      <Text
+        role="heading"
+        variant="heading"
+        align="center"
+        maxFontSizeMultiplier={MAX_HEADLINE_FONT_SCALE}
+        style={styles.title}
+      >
         {title}
       </Text>
       <Text variant="callout" color="textMuted" align="center" style={styles.message}>

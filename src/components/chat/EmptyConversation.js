@@ -5,7 +5,7 @@ import { Chip } from '../../ui/Chip';
 import { ChipGroup } from '../../ui/ChipGroup';
 import { ConversationNotice } from './ConversationNotice';
 
-const SUGGESTED_MESSAGES = ['What are you working on?', 'Hi there!', 'Ready for 25 minutes?'];
+const SUGGESTED_MESSAGES = ['Hi there!', "What's your plan?", 'Ready for 25 minutes?'];
 
 export function EmptyConversation({ match, partner }) {
   const { sendMessage } = useOutboxActions();

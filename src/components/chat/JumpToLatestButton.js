@@ -30,5 +30,12 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.surface,
     boxShadow: `0 4px 12px 2px ${colors.shadow}`,
   },
-  badge: { position: 'absolute', top: -12, borderWidth: 2, borderColor: colors.surface },
+  badge: {
+    position: 'absolute',
+    top: -14,
+    minWidth: 24,
+    minHeight: 24,
+    borderWidth: 2,
+    borderColor: colors.surface,
+  },
 }));

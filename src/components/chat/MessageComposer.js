@@ -1,7 +1,7 @@
 import { MAX_MESSAGE_LENGTH, messageTextSchema } from '@focus-buddy-do/functions/domain/messages';
 import { createObjectSchema } from '@focus-buddy-do/functions/domain/schemas';
 import { countCodePoints } from '@focus-buddy-do/functions/domain/text';
-import { Platform, View } from 'react-native';
+import { Platform, useWindowDimensions, View } from 'react-native';
 import { useMessageDraft } from '../../hooks/useMessageDraft';
 import { useOutboxActions } from '../../hooks/useOutbox';
 import { useIsOffline } from '../../hooks/useSync';
@@ -25,6 +25,7 @@ const draftSchema = createObjectSchema({ text: messageTextSchema });
 
 export function MessageComposer({ matchId, partner }) {
   const styles = useStyles();
+  const { fontScale } = useWindowDimensions();
   const { sendMessage } = useOutboxActions();
   const isOffline = useIsOffline();
   const [draft, setDraft] = useMessageDraft(matchId);
@@ -45,7 +46,7 @@ export function MessageComposer({ matchId, partner }) {
         <TextInput
           multiline
           label={label}
-          placeholder={label.length > MAX_PLACEHOLDER_LENGTH ? 'Message' : label}
+          placeholder={label.length * fontScale > MAX_PLACEHOLDER_LENGTH ? 'Message' : label}
           value={draft}
           onChangeText={setDraft}
           style={styles.input}

@@ -1,6 +1,6 @@
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { Banner } from '../../ui/Banner';
-import { useTheme } from '../../ui/theme';
+import { SPACING, useTheme } from '../../ui/theme';
 import { hasOlderMessages } from '../../utils/chat/loadedMessages';
 
 /** The top of the message list. It has the same height in every state, so that no row shifts. */
@@ -24,5 +24,5 @@ export function PagingStatus({ history }) {
 }
 
 const styles = StyleSheet.create({
-  container: { minHeight: 64, justifyContent: 'center' },
+  container: { minHeight: 76, justifyContent: 'center', paddingVertical: SPACING.sm },
 });

@@ -3,11 +3,12 @@ import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 import { useConversations } from '../../hooks/useConversations';
 import { useIsLoaded } from '../../hooks/useSync';
+import { useIsLargeText } from '../../ui/breakpoints';
 import { EmptyState } from '../../ui/EmptyState';
 import { Screen } from '../../ui/Screen';
 import { SectionList } from '../../ui/SectionList';
 import { TextButton } from '../../ui/TextButton';
-import { SPACING } from '../../ui/theme';
+import { MIN_TOUCH_SIZE } from '../../ui/theme';
 import { TabHeader } from '../common/TabHeader';
 import { RowsPlaceholder } from '../sync/RowsPlaceholder';
 import { SyncBanners } from '../sync/SyncBanners';
@@ -16,11 +17,12 @@ import { FindPartnerCard } from './FindPartnerCard';
 
 const renderConversation = (match) => <ConversationRow match={match} />;
 
-function EnterCodeButton() {
+function EnterCodeButton({ isAbbreviated }) {
   const navigation = useNavigation();
   return (
     <TextButton
-      label="Enter a code"
+      label={isAbbreviated ? 'Code' : 'Enter a code'}
+      accessibilityLabel="Enter a code"
       icon="keyRound"
       onPress={() => navigation.navigate('Invite', { inviteCode: '' })}
     />
@@ -47,6 +49,7 @@ function NoPartnersContent({ isCompact }) {
 
 export function ChatIndexScreen() {
   const { activeMatches, endedMatches } = useConversations();
+  const isLargeText = useIsLargeText();
   return (
     <Screen header={<TabHeader title="Chat" />}>
       <SectionList
@@ -54,7 +57,7 @@ export function ChatIndexScreen() {
           {
             id: 'active',
             title: `Buddies · ${activeMatches.length} of ${MAX_ACTIVE_MATCH_COUNT}`,
-            action: <EnterCodeButton />,
+            action: <EnterCodeButton isAbbreviated={isLargeText} />,
             items: activeMatches,
           },
           { id: 'ended', title: 'Ended', items: endedMatches },
@@ -75,5 +78,6 @@ export function ChatIndexScreen() {
 }
 
 const styles = StyleSheet.create({
-  skeleton: { marginTop: SPACING.xl },
+  // The margin is the height of the section header above the loaded rows.
+  skeleton: { marginTop: MIN_TOUCH_SIZE },
 });

@@ -7,6 +7,7 @@ import { useOutboxMessages } from '../../hooks/useOutbox';
 import { usePartner } from '../../hooks/usePartner';
 import { useUserId } from '../../hooks/useSession';
 import { Avatar } from '../../ui/Avatar';
+import { useIsLargeText } from '../../ui/breakpoints';
 import { CountBadge } from '../../ui/CountBadge';
 import { Text } from '../../ui/Text';
 import { SPACING } from '../../ui/theme';
@@ -16,6 +17,7 @@ import { formatActivityTime, getPreviewText } from '../../utils/chat/conversatio
 
 export const ConversationRow = memo(function ConversationRow({ match }) {
   const navigation = useNavigation();
+  const isLargeText = useIsLargeText();
   const userId = useUserId();
   const partner = usePartner(match.id);
   const timeText = formatActivityTime(match, useCalendar());
@@ -40,7 +42,7 @@ export const ConversationRow = memo(function ConversationRow({ match }) {
       onPress={() => navigation.navigate('Conversation', { matchId: match.id })}
       style={styles.row}
     >
-      <Avatar person={partner} />
+      {!isLargeText && <Avatar person={partner} />}
       <View style={styles.body}>
         <View style={styles.line}>
           <Text weight="bold" numberOfLines={1} align="left" style={styles.fill}>

@@ -10,6 +10,7 @@ import { Button } from '../../ui/Button';
 import { PageTitle } from '../../ui/PageTitle';
 import { TextField } from '../../ui/TextField';
 import { SPACING } from '../../ui/theme';
+import { MAX_HEADLINE_FONT_SCALE } from '../../ui/typography';
 import {
   findInviteCode,
   inviteFormSchema,
@@ -65,7 +66,8 @@ export function AcceptInviteStep({ linkedCode }) {
         <TextField
           label="Invite code"
           variant="heading"
-          placeholder="ABCD-2345"
+          placeholder="XXXX-XXXX"
+          maxFontSizeMultiplier={MAX_HEADLINE_FONT_SCALE}
           value={form.values.codeText}
           error={form.errors.codeText ?? getMatchingErrorMessage(requestError)}
           autoFocus={!linkedCode}

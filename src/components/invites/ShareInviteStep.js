@@ -4,6 +4,7 @@ import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useInviteActions, useInviteMatch } from '../../hooks/useInvites';
 import { useServerTime } from '../../hooks/useServerTime';
 import { Button } from '../../ui/Button';
+import { ButtonRow } from '../../ui/ButtonRow';
 import { EmptyState } from '../../ui/EmptyState';
 import { SPACING } from '../../ui/theme';
 import { MatchingLayout } from '../matching/MatchingLayout';
@@ -32,7 +33,7 @@ function InviteExpiredStep({ onCreateAnother }) {
     <NoticeStep
       screenTitle="Invite a friend"
       title="Your invite has expired"
-      message="Create a new code and send it to your friend."
+      message="Send your friend a new code."
     >
       <Button label="New code" onPress={onCreateAnother} />
     </NoticeStep>
@@ -48,10 +49,10 @@ export function ShareInviteStep({ invite, onCreateAnother }) {
   if (nowMs >= invite.expiresAt) return <InviteExpiredStep onCreateAnother={onCreateAnother} />;
 
   const footer = (
-    <>
-      <Button label="Share invite" icon="share" onPress={runAction} />
+    <ButtonRow>
       <Button label="New code" variant="soft" onPress={onCreateAnother} />
-    </>
+      <Button label="Share" accessibilityLabel="Share invite" icon="share" onPress={runAction} />
+    </ButtonRow>
   );
   return (
     <MatchingLayout

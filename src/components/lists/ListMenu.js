@@ -44,7 +44,11 @@ export function ListMenu({ list, onDelete, onClose }) {
     );
   }
   return (
-    <Sheet title={list.name} onClose={onClose}>
+    <Sheet
+      title={list.name}
+      subtitle={list.isShared && "A shared list stays for as long as you're buddies."}
+      onClose={onClose}
+    >
       <RowGroup>
         <Row icon="penLine" label="Rename" trailing={null} onPress={() => setOpenSheet('rename')} />
         {!list.isShared && (

@@ -14,6 +14,7 @@ import { ButtonRow } from '../../ui/ButtonRow';
 import { ProgressBar } from '../../ui/ProgressBar';
 import { Text } from '../../ui/Text';
 import { SPACING } from '../../ui/theme';
+import { MAX_CHROME_FONT_SCALE } from '../../ui/typography';
 import { formatCount } from '../../utils/formatNumbers';
 import { getMatchingErrorMessage } from '../../utils/matching/matchingErrors';
 import { MatchingLayout } from './MatchingLayout';
@@ -26,7 +27,13 @@ function ResponseCountdown({ respondBy, isWaiting }) {
   return (
     <View style={styles.countdown}>
       <ProgressBar progress={remainingMs / RESPONSE_TIMEOUT_MS} />
-      <Text role="timer" variant="caption" color="textMuted" align="center">
+      <Text
+        role="timer"
+        variant="caption"
+        color="textMuted"
+        align="center"
+        maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}
+      >
         {isWaiting ? `You accepted · ${remainingText} left` : `${remainingText} to answer`}
       </Text>
     </View>

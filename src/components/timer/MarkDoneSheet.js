@@ -7,6 +7,7 @@ import { RewardBadge } from '../../ui/RewardBadge';
 import { Sheet } from '../../ui/Sheet';
 import { Text } from '../../ui/Text';
 import { SPACING } from '../../ui/theme';
+import { MAX_HEADLINE_FONT_SCALE } from '../../ui/typography';
 import { formatDuration } from '../../utils/timer/timerText';
 
 /** `task` is the task as it was at the stop; it can be edited, split or deleted afterwards. */
@@ -24,10 +25,15 @@ export function MarkDoneSheet({ task, session, onClose }) {
     <Sheet onClose={onClose}>
       <View style={styles.summary}>
         <Illustration name="checklist" width={184} />
-        <Text role="heading" variant="heading" align="center">
+        <Text
+          role="heading"
+          variant="heading"
+          align="center"
+          maxFontSizeMultiplier={MAX_HEADLINE_FONT_SCALE}
+        >
           Mark task done?
         </Text>
-        <Text color="textMuted" align="center">
+        <Text color="textMuted" align="center" numberOfLines={5}>
           You spent {formatDuration(session.accumulatedSec)} on “{currentTask.title}”.
         </Text>
       </View>

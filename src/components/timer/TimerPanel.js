@@ -33,7 +33,12 @@ function PrivateSessionNote({ partner, onStartShared }) {
       <TimerCaption variant="caption" numberOfLines={3} style={styles.noteText}>
         {`${partner.firstName} can't see this timer`}
       </TimerCaption>
-      <TextButton label="Start one here" color="onHero" onPress={onStartShared} />
+      <TextButton
+        label="Start one here"
+        color="onHero"
+        maxFontScale={MAX_CHROME_FONT_SCALE}
+        onPress={onStartShared}
+      />
     </View>
   );
 }

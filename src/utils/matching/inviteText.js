@@ -40,7 +40,7 @@ export function reduceToInviteCode(text) {
 
 export const inviteFormSchema = object({
   codeText: string().test({
-    message: `A code has ${INVITE_CODE_LENGTH} letters and digits, and never 0, 1, I, L or O.`,
+    message: `A code has ${INVITE_CODE_LENGTH} letters and digits, never 0, 1, I, L or O.`,
     test: (text) => findInviteCode(text) !== null,
   }),
 });

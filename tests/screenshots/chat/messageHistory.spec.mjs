@@ -7,8 +7,8 @@ import {
 } from '../../browser/conversationPage.mjs';
 import { createTestConversation } from '../../support/testConversation.mjs';
 import { captureScreen } from '../captureScreen.mjs';
+import { LONG_TASK_TITLE, LONGEST_NAME } from '../extremeContent.mjs';
 import { suspendQueries } from '../interceptRequests.mjs';
-import { LONG_TASK_TITLE, LONGEST_NAME } from './extremeNames.mjs';
 
 test('long history with extreme content', async ({ page, context }) => {
   const conversation = await createTestConversation(LONGEST_NAME);

@@ -7,7 +7,7 @@ import {
   LONGEST_NAME,
   RIGHT_TO_LEFT_NAME,
   RIGHT_TO_LEFT_TASK_TITLE,
-} from './extremeNames.mjs';
+} from '../extremeContent.mjs';
 import { openNewConversation, openSampleConversation } from './sampleConversation.mjs';
 
 test('shared list', async ({ page, context }) => {

@@ -2,8 +2,8 @@ import { test } from '@playwright/test';
 import { getButton } from '../../browser/appPage.mjs';
 import { selectMenuAction } from '../../browser/conversationPage.mjs';
 import { captureScreen } from '../captureScreen.mjs';
+import { LONGEST_NAME } from '../extremeContent.mjs';
 import { suspendCall } from '../interceptRequests.mjs';
-import { LONGEST_NAME } from './extremeNames.mjs';
 import { openNewConversation } from './sampleConversation.mjs';
 
 test('unmatch', async ({ page, context }) => {

@@ -4,7 +4,7 @@ import { openChatTab } from '../../browser/matchingPage.mjs';
 import { queryDocuments } from '../../support/adminDatabase.mjs';
 import { createTestUser } from '../../support/testUsers.mjs';
 import { captureScreen } from '../captureScreen.mjs';
-import { RIGHT_TO_LEFT_NAME } from '../chat/extremeNames.mjs';
+import { RIGHT_TO_LEFT_NAME } from '../extremeContent.mjs';
 import { suspendCall } from '../interceptRequests.mjs';
 import { captureStep } from './captureStep.mjs';
 

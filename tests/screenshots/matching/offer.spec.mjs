@@ -4,7 +4,7 @@ import { openChatTab, selectCodingTopic } from '../../browser/matchingPage.mjs';
 import { writeDocument } from '../../support/adminDatabase.mjs';
 import { cancelSearches, createSearchUser } from '../../support/searchUsers.mjs';
 import { captureScreen } from '../captureScreen.mjs';
-import { LONGEST_NAME } from '../chat/extremeNames.mjs';
+import { LONGEST_NAME } from '../extremeContent.mjs';
 import { suspendCall } from '../interceptRequests.mjs';
 import { captureStep } from './captureStep.mjs';
 

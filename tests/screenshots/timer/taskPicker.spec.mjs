@@ -1,7 +1,7 @@
 import { test } from '@playwright/test';
 import { getButton, getTextbox } from '../../browser/appPage.mjs';
 import { captureScreen } from '../captureScreen.mjs';
-import { LONG_TASK_TITLE, LONGEST_NAME, RIGHT_TO_LEFT_TASK_TITLE } from '../chat/extremeNames.mjs';
+import { LONG_TASK_TITLE, LONGEST_NAME, RIGHT_TO_LEFT_TASK_TITLE } from '../extremeContent.mjs';
 import { openNewConversation } from '../chat/sampleConversation.mjs';
 import { suspendQueries } from '../interceptRequests.mjs';
 

@@ -2,7 +2,7 @@ import { test } from '@playwright/test';
 import { getButton } from '../../browser/appPage.mjs';
 import { startPastSession, writeTimerEvent } from '../../support/timerFixtures.mjs';
 import { captureScreen, saveScreenshot } from '../captureScreen.mjs';
-import { LONG_TASK_TITLE, LONGEST_NAME, RIGHT_TO_LEFT_TASK_TITLE } from '../chat/extremeNames.mjs';
+import { LONG_TASK_TITLE, LONGEST_NAME, RIGHT_TO_LEFT_TASK_TITLE } from '../extremeContent.mjs';
 import { openNewConversation } from '../chat/sampleConversation.mjs';
 
 const openFocus = (page) => page.getByRole('button', { name: 'Open Focus' }).click();
