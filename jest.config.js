@@ -74,4 +74,7 @@ module.exports = {
   projects: [nodeProject, createPhoneProject('ios'), createPhoneProject('android')],
   // The first test of a file can wait for a cold function on a busy 2-core machine.
   testTimeout: 120_000,
+  // A worker grows with each screen test file. Freeing over 1 GB can exceed the 500 ms that Jest
+  // allows for its exit, which Jest reports as a leak.
+  workerIdleMemoryLimit: '512MB',
 };
