@@ -1,9 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useForm } from '../../hooks/useForm';
 import { useSyncActions } from '../../hooks/useSync';
-import { useTaskDraft } from '../../hooks/useTaskDraft';
+import { useTaskForm } from '../../hooks/useTaskForm';
 import { useTaskActions, useTaskOrCopy } from '../../hooks/useTasks';
 import { useTimerActions } from '../../hooks/useTimer';
 import { Banner } from '../../ui/Banner';
@@ -15,12 +14,7 @@ import { Screen } from '../../ui/Screen';
 import { ScreenHeader } from '../../ui/ScreenHeader';
 import { TextButton } from '../../ui/TextButton';
 import { SPACING } from '../../ui/theme';
-import {
-  getTaskChanges,
-  getTaskFormValues,
-  removeBlankSteps,
-  taskFormSchema,
-} from '../../utils/tasks/taskForm';
+import { getTaskFormValues, removeBlankSteps } from '../../utils/tasks/taskForm';
 import { FormExitGuard } from '../common/FormExitGuard';
 import { DueDateField } from './DueDateField';
 import { StepsField } from './StepsField';
@@ -41,10 +35,7 @@ function TaskForm({ initialValues, task, onClose }) {
   const isFinished = destination !== null;
   const isDeletedElsewhere = !task && !isFinished;
   const isTaskOpen = task?.done === false;
-  const form = useForm({ initialValues, schema: taskFormSchema, onSubmit: saveTask });
-  useTaskDraft(task, form);
-  const changes = getTaskChanges(initialValues, form.values);
-  const hasChanges = Object.keys(changes).length > 0;
+  const { form, changes, hasChanges } = useTaskForm({ task, initialValues, onSubmit: saveTask });
 
   // Navigating from an effect lets FormExitGuard release the screen first.
   useEffect(() => {
