@@ -1,3 +1,6 @@
+import { useEffect } from 'react';
+import { suppressClicksAfterDrag } from './suppressClicksAfterDrag';
+
 const MAX_PHONE_WIDTH = 500;
 
 const FRAME_STYLE = {
@@ -14,6 +17,7 @@ const PHONE_CSS = 'textarea { field-sizing: content } * { scrollbar-width: none 
 
 /** In a wide window, loads the app in a phone-sized iframe, so that it measures a phone's screen. */
 export function BrowserFrame({ children }) {
+  useEffect(() => suppressClicksAfterDrag(), []);
   if (window.innerWidth > MAX_PHONE_WIDTH) {
     return (
       <iframe title="Focus Buddy Do" src={`/?framed${window.location.hash}`} style={FRAME_STYLE} />
