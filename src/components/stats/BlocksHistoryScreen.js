@@ -1,4 +1,3 @@
-import { getLocalDate } from '@focus-buddy-do/functions/domain/timezones';
 import { StyleSheet, View } from 'react-native';
 import { useBlocksHistory } from '../../hooks/useBlocksHistory';
 import { useCalendar } from '../../hooks/useCalendar';
@@ -10,21 +9,18 @@ import { SectionList } from '../../ui/SectionList';
 import { SkeletonRows } from '../../ui/SkeletonRows';
 import { SPACING } from '../../ui/theme';
 import { formatRelativeDate } from '../../utils/formatDates';
+import { groupLedgerEntries } from '../../utils/ledgerSections';
 import { HistoryPlaceholder } from './HistoryPlaceholder';
 import { LedgerRow } from './LedgerRow';
 
 const renderEntry = (entry) => <LedgerRow entry={entry} />;
 
-function groupEntriesByDate(entries, calendar) {
-  const sections = [];
-  for (const entry of entries) {
-    const date = getLocalDate(entry.createdAt, calendar.timezone);
-    if (sections.at(-1)?.id !== date) {
-      sections.push({ id: date, title: formatRelativeDate(date, calendar), items: [] });
-    }
-    sections.at(-1).items.push(entry);
-  }
-  return sections;
+function createSections(entries, calendar) {
+  return groupLedgerEntries(entries, calendar.timezone).map(({ date, items }) => ({
+    id: date,
+    title: formatRelativeDate(date, calendar),
+    items,
+  }));
 }
 
 function NextPageStatus({ hasFailed, onRetry }) {
@@ -55,7 +51,7 @@ export function BlocksHistoryScreen({ navigation }) {
         <HistoryPlaceholder isLoaded={!hasMore} hasFailed={hasFailed} onRetry={loadNextPage} />
       ) : (
         <SectionList
-          sections={groupEntriesByDate(entries, calendar)}
+          sections={createSections(entries, calendar)}
           renderItem={renderEntry}
           onEndReached={hasMore && !hasFailed ? loadNextPage : undefined}
           ListFooterComponent={

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { BlockIcon } from '../../ui/artwork/BlockIcon';
+import { useIsLargeText } from '../../ui/breakpoints';
 import { IconTile } from '../../ui/IconTile';
 import { Text } from '../../ui/Text';
 import { SPACING } from '../../ui/theme';
@@ -20,14 +21,16 @@ const REASON_DETAILS = {
   },
 };
 
-export function LedgerRow({ entry: { delta, reason, refTitle } }) {
-  const { label, ...tileProps } = REASON_DETAILS[reason];
+export function LedgerRow({ entry: { delta, reason, refTitle, entryCount } }) {
+  const isLargeText = useIsLargeText();
+  const { label: singleEntryLabel, ...tileProps } = REASON_DETAILS[reason];
+  const label = entryCount > 1 ? `${entryCount} tiles placed` : singleEntryLabel;
   const amount = delta > 0 ? `+${delta}` : `−${-delta}`;
   return (
     <View accessible aria-label={`${refTitle}, ${label}, ${amount}`} style={styles.row}>
-      <IconTile {...tileProps} />
+      {!isLargeText && <IconTile {...tileProps} />}
       <View style={styles.text}>
-        <Text variant="row" numberOfLines={1}>
+        <Text variant="row" align="left" numberOfLines={2}>
           {refTitle}
         </Text>
         <Text variant="caption" color="textMuted">
