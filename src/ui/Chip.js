@@ -12,6 +12,7 @@ export function Chip({
   trailingIcon,
   isSelected = false,
   onPress,
+  style,
   ...props
 }) {
   const styles = useStyles();
@@ -31,13 +32,13 @@ export function Chip({
       {trailingIcon && <Icon name={trailingIcon} size={15} color={color} />}
     </View>
   );
-  if (!onPress) return <View style={styles.target}>{pill}</View>;
+  if (!onPress) return <View style={[styles.target, style]}>{pill}</View>;
   return (
     <Touchable
       label={accessibilityLabel}
       aria-selected={isSelected}
       onPress={onPress}
-      style={styles.target}
+      style={[styles.target, style]}
       {...props}
     >
       {pill}

@@ -42,7 +42,7 @@ export function ConfirmDialog({
         disabled={isConfirmDisabled}
         onPress={onConfirm}
       />
-      <Button label={cancelLabel} variant="outline" onPress={onCancel} />
+      <Button label={cancelLabel} variant="outline" disabled={isBusy} onPress={onCancel} />
     </Sheet>
   );
 }

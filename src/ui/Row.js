@@ -17,9 +17,14 @@ export function Row({
   ...props
 }) {
   const chevron = onPress && <Icon name="chevronRight" size={18} color="textMuted" />;
+  const trailingElement = trailing === undefined ? chevron : trailing;
   const isLargeText = useIsLargeText();
   const valueText = value && (
-    <Text color="textMuted" numberOfLines={1} style={!isLargeText && styles.trailingValue}>
+    <Text
+      color="textMuted"
+      numberOfLines={1}
+      style={!isLargeText && [styles.trailingValue, trailingElement && styles.valueBeforeIcon]}
+    >
       {value}
     </Text>
   );
@@ -38,7 +43,7 @@ export function Row({
         {isLargeText && valueText}
       </View>
       {!isLargeText && valueText}
-      {trailing === undefined ? chevron : trailing}
+      {trailingElement}
     </>
   );
   if (!onPress) return <View style={styles.row}>{content}</View>;
@@ -65,5 +70,6 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.xs,
   },
   labels: { flex: 1, paddingVertical: SPACING.sm },
-  trailingValue: { maxWidth: '45%', marginRight: -SPACING.xs },
+  trailingValue: { maxWidth: '45%' },
+  valueBeforeIcon: { marginRight: -SPACING.xs },
 });

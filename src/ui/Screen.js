@@ -8,6 +8,7 @@ import {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SPACING, useTheme } from './theme';
 import { useBottomPadding } from './useBottomPadding';
+import { useScrollOverflow } from './useScrollOverflow';
 
 /**
  * The layout of every screen: safe areas, a fixed `header`, the content, and a `footer` of buttons
@@ -23,10 +24,14 @@ export function Screen({
   contentStyle,
   children,
 }) {
-  const backgroundColor = useTheme().colors[background];
+  const { colors } = useTheme();
+  const backgroundColor = colors[background];
   const insets = useSafeAreaInsets();
   const { paddingBottom, keyboardOverlap } = useBottomPadding();
   const [footerHeight, setFooterHeight] = useState(0);
+  const { isOverflowing, scrollViewProps } = useScrollOverflow();
+  const borderTopColor =
+    isOverflowing && background === 'background' ? colors.border : backgroundColor;
   const safeAreaStyle = {
     paddingTop: Math.max(insets.top, SPACING.md),
     paddingLeft: insets.left,
@@ -42,6 +47,7 @@ export function Screen({
           keyboardShouldPersistTaps="handled"
           style={styles.fill}
           contentContainerStyle={[styles.scrollContent, !footer && { paddingBottom }, contentStyle]}
+          {...(footer && scrollViewProps)}
         >
           {children}
         </KeyboardAwareScrollView>
@@ -58,7 +64,7 @@ export function Screen({
         <KeyboardStickyView
           offset={{ opened: keyboardOverlap }}
           onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
-          style={[styles.footer, { paddingBottom, backgroundColor }]}
+          style={[styles.footer, { paddingBottom, backgroundColor, borderTopColor }]}
         >
           {footer}
         </KeyboardStickyView>
@@ -70,5 +76,10 @@ export function Screen({
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   scrollContent: { flexGrow: 1, paddingHorizontal: SPACING.gutter, paddingBottom: SPACING.lg },
-  footer: { gap: SPACING.md, paddingTop: SPACING.md, paddingHorizontal: SPACING.gutter },
+  footer: {
+    gap: SPACING.md,
+    paddingTop: SPACING.md,
+    paddingHorizontal: SPACING.gutter,
+    borderTopWidth: 1,
+  },
 });

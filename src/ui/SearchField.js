@@ -3,6 +3,7 @@ import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 import { TextInput } from './TextInput';
 import { createThemedStyles, RADIUS, SPACING } from './theme';
+import { MAX_BAR_FONT_SCALE } from './typography';
 
 export function SearchField({ label, value, onChangeText, style, ...props }) {
   const styles = useStyles();
@@ -16,6 +17,7 @@ export function SearchField({ label, value, onChangeText, style, ...props }) {
         onChangeText={onChangeText}
         autoCorrect={false}
         enterKeyHint="search"
+        maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
         style={styles.input}
         {...props}
       />

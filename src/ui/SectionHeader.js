@@ -16,11 +16,12 @@ export function SectionHeader({ title, color = 'textMuted', action }) {
 
 const styles = StyleSheet.create({
   header: {
-    minHeight: MIN_TOUCH_SIZE,
+    // Fits `action`, so that the content below does not move when one appears.
+    minHeight: MIN_TOUCH_SIZE + SPACING.xs,
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.md,
-    paddingTop: 6,
+    paddingTop: SPACING.xs,
     paddingLeft: SPACING.xs,
   },
   title: { flex: 1, paddingVertical: 10 },

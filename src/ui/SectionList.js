@@ -69,7 +69,11 @@ export function SectionList({
       maintainVisibleContentPosition={NO_SCROLL_ANCHOR}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
-      contentContainerStyle={hasGutter ? styles.paddedContent : styles.content}
+      contentContainerStyle={[
+        styles.content,
+        hasGutter && styles.gutter,
+        rows.length === 0 && styles.emptyContent,
+      ]}
       {...props}
     />
   );
@@ -77,5 +81,6 @@ export function SectionList({
 
 const styles = StyleSheet.create({
   content: { paddingBottom: SPACING.xl },
-  paddedContent: { paddingBottom: SPACING.xl, paddingHorizontal: SPACING.gutter },
+  gutter: { paddingHorizontal: SPACING.gutter },
+  emptyContent: { flexGrow: 1 },
 });

@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 import { formatNumber } from '../utils/formatNumbers';
+import { useIsNarrowScreen } from './breakpoints';
 import { Text } from './Text';
 import { createThemedStyles, RADIUS, SPACING } from './theme';
 import { MAX_CHROME_FONT_SCALE } from './typography';
@@ -7,8 +8,13 @@ import { MAX_CHROME_FONT_SCALE } from './typography';
 /** A number in a header, after the icon in `children`. */
 export function StatPill({ label, value, isReward, children }) {
   const styles = useStyles();
+  const isNarrowScreen = useIsNarrowScreen();
   return (
-    <View accessible aria-label={label} style={[styles.pill, isReward && styles.rewardPill]}>
+    <View
+      accessible
+      aria-label={label}
+      style={[styles.pill, isReward && styles.rewardPill, isNarrowScreen && styles.narrowPill]}
+    >
       {children}
       <Text
         variant="callout"
@@ -34,5 +40,6 @@ const useStyles = createThemedStyles((colors) => ({
     borderColor: colors.border,
     backgroundColor: colors.surface,
   },
+  narrowPill: { gap: SPACING.xs, paddingHorizontal: 9 },
   rewardPill: { borderColor: colors.rewardSoft, backgroundColor: colors.rewardSoft },
 }));

@@ -1,7 +1,7 @@
 import { AccessibilityInfo, View } from 'react-native';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
-import { createThemedStyles, RADIUS } from './theme';
+import { createThemedStyles, RADIUS, SPACING } from './theme';
 import { Touchable } from './Touchable';
 import { MAX_CHROME_FONT_SCALE } from './typography';
 
@@ -41,7 +41,7 @@ export function Stepper({ label, value, min, max, onChange, onValuePress }) {
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  stepper: { flexDirection: 'row' },
+  stepper: { flexDirection: 'row', marginLeft: -SPACING.xs },
   // The track is lower than the touch targets, so that it fits a row of the usual height.
   track: {
     position: 'absolute',

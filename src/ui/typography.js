@@ -44,3 +44,6 @@ export const MAX_CHROME_FONT_SCALE = 1.3;
 
 /** Keeps a headline larger than the body text below it. */
 export const MAX_HEADLINE_FONT_SCALE = 1.7;
+
+/** For text in a field of fixed height, or in a footer that does not scroll. */
+export const MAX_BAR_FONT_SCALE = 1.5;

@@ -4,12 +4,13 @@ import { useSessionActions } from '../../hooks/useSession';
 import { GoogleMark } from '../../ui/artwork/GoogleMark';
 import { Illustration } from '../../ui/artwork/Illustration';
 import { Banner } from '../../ui/Banner';
-import { useIsShortScreen } from '../../ui/breakpoints';
+import { useIsLargeText, useIsShortScreen } from '../../ui/breakpoints';
 import { Button } from '../../ui/Button';
 import { IconTile } from '../../ui/IconTile';
 import { Screen } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
 import { SPACING } from '../../ui/theme';
+import { MAX_BAR_FONT_SCALE } from '../../ui/typography';
 import { CommunityRulesLink } from '../common/CommunityRulesLink';
 import { SignOutNotice } from '../settings/SignOutNotice';
 
@@ -22,6 +23,8 @@ const BENEFITS = [
 export function SignInScreen() {
   const { runAction: startSignIn, isBusy, error } = useAsyncAction(useSessionActions().signIn);
   const isShortScreen = useIsShortScreen();
+  const isLargeText = useIsLargeText();
+  const isCompact = isShortScreen || isLargeText;
   const footer = (
     <>
       <SignOutNotice />
@@ -29,6 +32,7 @@ export function SignInScreen() {
       <Button
         label="Continue with Google"
         leading={<GoogleMark />}
+        maxFontScale={MAX_BAR_FONT_SCALE}
         isBusy={isBusy}
         onPress={startSignIn}
       />
@@ -38,14 +42,14 @@ export function SignInScreen() {
 
   return (
     <Screen isScrollable footer={footer} contentStyle={styles.content}>
-      <Illustration name="buddies" width={isShortScreen ? 170 : 296} />
+      <Illustration name="buddies" width={isCompact ? 170 : 296} />
       <Text role="heading" variant="title" align="center" style={styles.title}>
         Focus Buddy Do
       </Text>
       <Text color="textMuted" align="center">
         Get things done, side by side.
       </Text>
-      <View style={[styles.benefits, !isShortScreen && styles.spacedBenefits]}>
+      <View style={[styles.benefits, !isCompact && styles.spacedBenefits]}>
         {BENEFITS.map(({ icon, text }) => (
           <View key={icon} style={styles.benefit}>
             <IconTile icon={icon} />

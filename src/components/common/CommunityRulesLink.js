@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import { Text } from '../../ui/Text';
 import { SPACING } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
+import { MAX_BAR_FONT_SCALE } from '../../ui/typography';
 import { CommunityRulesSheet } from './CommunityRulesSheet';
 
 /** A footer sentence that starts with `prefix` and ends with a link to the rules. */
@@ -16,9 +17,19 @@ export function CommunityRulesLink({ prefix }) {
         onPress={() => setIsOpen(true)}
         style={styles.link}
       >
-        <Text variant="caption" color="textMuted" align="center">
+        <Text
+          variant="caption"
+          color="textMuted"
+          align="center"
+          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+        >
           {prefix}{' '}
-          <Text variant="caption" weight="bold" color="primary">
+          <Text
+            variant="caption"
+            weight="bold"
+            color="primary"
+            maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+          >
             Community rules
           </Text>
           .
@@ -30,5 +41,5 @@ export function CommunityRulesLink({ prefix }) {
 }
 
 const styles = StyleSheet.create({
-  link: { justifyContent: 'center', margin: -SPACING.md },
+  link: { justifyContent: 'center', margin: -SPACING.md, paddingVertical: SPACING.md },
 });

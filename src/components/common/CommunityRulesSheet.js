@@ -1,8 +1,7 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Button } from '../../ui/Button';
-import { IconTile } from '../../ui/IconTile';
+import { IconParagraph } from '../../ui/IconParagraph';
 import { Sheet } from '../../ui/Sheet';
-import { Text } from '../../ui/Text';
 import { SPACING } from '../../ui/theme';
 
 const RULES = [
@@ -31,16 +30,8 @@ const RULES = [
 export function CommunityRulesSheet({ onClose }) {
   return (
     <Sheet title="Community rules" onClose={onClose}>
-      {RULES.map(({ icon, title, text }) => (
-        <View key={title} style={styles.rule}>
-          <IconTile icon={icon} />
-          <View style={styles.ruleText}>
-            <Text variant="row">{title}</Text>
-            <Text variant="callout" color="textMuted">
-              {text}
-            </Text>
-          </View>
-        </View>
+      {RULES.map((rule) => (
+        <IconParagraph key={rule.title} {...rule} style={styles.rule} />
       ))}
       <Button label="Got it" onPress={onClose} />
     </Sheet>
@@ -48,6 +39,5 @@ export function CommunityRulesSheet({ onClose }) {
 }
 
 const styles = StyleSheet.create({
-  rule: { flexDirection: 'row', gap: SPACING.md, marginBottom: SPACING.xs },
-  ruleText: { flex: 1 },
+  rule: { marginBottom: SPACING.xs },
 });

@@ -7,7 +7,13 @@ import { StreakPill } from '../rewards/StreakPill';
 export function TabHeader({ title }) {
   return (
     <View style={styles.header}>
-      <Text role="heading" variant="title" numberOfLines={1} style={styles.title}>
+      <Text
+        role="heading"
+        variant="title"
+        adjustsFontSizeToFit
+        numberOfLines={1}
+        style={styles.title}
+      >
         {title}
       </Text>
       <StreakPill />

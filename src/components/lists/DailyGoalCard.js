@@ -13,7 +13,7 @@ import { TimerIconButton } from '../timer/TimerIconButton';
 
 function getGoalText(doneCount, dailyGoal) {
   const remainingCount = dailyGoal - doneCount;
-  if (remainingCount <= 0) return { headline: 'Goal reached', caption: 'Anything more is a bonus' };
+  if (remainingCount <= 0) return { headline: 'Goal reached', caption: 'The rest is a bonus' };
   if (doneCount === 0) return { headline: 'Start with one', caption: 'Any small task counts' };
   return {
     headline: `${remainingCount === 1 ? 'One' : remainingCount} more to go`,

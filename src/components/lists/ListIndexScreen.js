@@ -7,12 +7,12 @@ import { EmptyState } from '../../ui/EmptyState';
 import { Screen } from '../../ui/Screen';
 import { SectionHeader } from '../../ui/SectionHeader';
 import { SectionList } from '../../ui/SectionList';
-import { SkeletonRows } from '../../ui/SkeletonRows';
 import { TextButton } from '../../ui/TextButton';
 import { SPACING } from '../../ui/theme';
 import { TabHeader } from '../common/TabHeader';
 import { PlanningTiles } from '../planning/PlanningTiles';
 import { TimezoneOfferBanner } from '../profile/TimezoneOfferBanner';
+import { RowsPlaceholder } from '../sync/RowsPlaceholder';
 import { SyncBanners } from '../sync/SyncBanners';
 import { DailyGoalCard } from './DailyGoalCard';
 import { ListMenu } from './ListMenu';
@@ -84,7 +84,7 @@ export function ListIndexScreen({ navigation }) {
           ]}
           renderItem={(list) => <ListRow list={list} onOpenMenu={setMenuListId} />}
           ListHeaderComponent={<IndexHeader onCreateList={startCreating} />}
-          ListEmptyComponent={SkeletonRows}
+          ListEmptyComponent={<RowsPlaceholder errorTitle="Couldn't load your lists" />}
         />
       )}
       {menuList && <ListMenu list={menuList} onDelete={closeMenu} onClose={closeMenu} />}

@@ -2,8 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { View } from 'react-native';
 import { usePartner } from '../../hooks/usePartner';
+import { useIsLoaded } from '../../hooks/useSync';
 import { useListTasks } from '../../hooks/useTasks';
 import { Avatar } from '../../ui/Avatar';
+import { useIsLargeText, useIsNarrowScreen } from '../../ui/breakpoints';
 import { Icon } from '../../ui/Icon';
 import { IconTile } from '../../ui/IconTile';
 import { ProgressBar } from '../../ui/ProgressBar';
@@ -33,10 +35,15 @@ export const ListRow = memo(function ListRow({ list, onOpenMenu }) {
   const partner = usePartner(list.matchId);
   const { open, done } = useListTasks(list.id);
   const totalCount = open.length + done.length;
+  const areTasksLoaded = useIsLoaded('tasks');
+  const hasCounts = areTasksLoaded || totalCount > 0;
+  const isLargeText = useIsLargeText();
+  const isNarrowScreen = useIsNarrowScreen();
+  const isNameFullWidth = isLargeText || (isNarrowScreen && list.isShared);
   const labelParts = [
     list.name,
     partner && `shared with ${partner.firstName}`,
-    `${open.length} open of ${totalCount}`,
+    hasCounts ? `${open.length} open of ${totalCount}` : 'loading',
     list.isPending && 'pending',
   ];
 
@@ -52,19 +59,21 @@ export const ListRow = memo(function ListRow({ list, onOpenMenu }) {
       {partner ? <Avatar person={partner} size={42} /> : <IconTile icon="listTodo" />}
       <View style={styles.body}>
         <View style={styles.titleLine}>
-          <View style={styles.name}>
-            <Text weight="bold" numberOfLines={partner ? 1 : 2} style={styles.shrink}>
+          <View style={[styles.name, isNameFullWidth && styles.fullWidthName]}>
+            <Text weight="bold" align="left" numberOfLines={partner ? 1 : 2} style={styles.shrink}>
               {list.name}
             </Text>
             {partner && <PartnerBadge partner={partner} />}
             {list.isPending && <Icon name="cloudUpload" size={15} color="textMuted" />}
           </View>
-          <Text variant="caption" color="textMuted">
-            <Text variant="caption" weight="bold">
-              {formatNumber(open.length)} open
+          {hasCounts && (
+            <Text variant="caption" color="textMuted">
+              <Text variant="caption" weight="bold">
+                {formatNumber(open.length)} open
+              </Text>
+              {` / ${formatNumber(totalCount)}`}
             </Text>
-            {` / ${formatNumber(totalCount)}`}
-          </Text>
+          )}
         </View>
         <ProgressBar progress={totalCount === 0 ? 0 : done.length / totalCount} />
       </View>
@@ -95,6 +104,7 @@ const useStyles = createThemedStyles((colors) => ({
     alignItems: 'center',
     gap: 6,
   },
+  fullWidthName: { flexBasis: '100%' },
   shrink: { flexShrink: 1 },
   badge: {
     maxWidth: '55%',

@@ -19,9 +19,9 @@ function MemberAvatars({ partner }) {
 export function ListSummary({ list }) {
   const partner = usePartner(list.matchId);
   const { open, done } = useListTasks(list.id);
-  if (!useIsLoaded('tasks')) return <PageTitle title={list.name} subtitle="Loading tasks…" />;
+  if (!useIsLoaded('tasks')) return <PageTitle title={list.name} subtitle="Not synced yet" />;
 
-  const openText = `${formatNumber(open.length)} open`;
+  const openText = `${formatNumber(open.length)}\u00a0open`;
   if (!partner)
     return (
       <PageTitle title={list.name} subtitle={`${openText} · ${formatNumber(done.length)} done`} />

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 import { useDefaultList } from '../../hooks/useDefaultList';
 import { Chip } from '../../ui/Chip';
 import { ListPickerSheet } from '../lists/ListPickerSheet';
@@ -16,6 +17,7 @@ export function DefaultListChip() {
         label={listName}
         accessibilityLabel={`List, ${listName}`}
         onPress={() => setIsPicking(true)}
+        style={styles.chip}
       />
       {isPicking && (
         <ListPickerSheet
@@ -28,3 +30,7 @@ export function DefaultListChip() {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  chip: { maxWidth: 200 },
+});

@@ -79,6 +79,7 @@ const styles = StyleSheet.create({
   },
   countLine: {
     minHeight: 28,
+    flexGrow: 1,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'space-between',

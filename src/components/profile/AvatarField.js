@@ -2,9 +2,9 @@ import { ActivityIndicator, View } from 'react-native';
 import { useAvatarPicker } from '../../hooks/useAvatarPicker';
 import { useServices } from '../../hooks/useServices';
 import { Avatar } from '../../ui/Avatar';
+import { Banner } from '../../ui/Banner';
 import { FieldError } from '../../ui/FieldError';
 import { Icon } from '../../ui/Icon';
-import { Text } from '../../ui/Text';
 import { TextButton } from '../../ui/TextButton';
 import { createThemedStyles, RADIUS, SPACING, useTheme } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
@@ -32,12 +32,12 @@ export function AvatarField({ person, onChange }) {
       </Touchable>
       {person.avatarUrl && <TextButton label="Remove photo" onPress={() => onChange(null)} />}
       {isDenied && (
-        <>
-          <Text role="alert" variant="caption" color="textMuted" align="center">
-            Photo access is off. You can allow it in system settings.
-          </Text>
-          <TextButton label="Open settings" onPress={openSettings} />
-        </>
+        <Banner
+          icon="image"
+          message="Photo access is off"
+          actions={[{ label: 'Open settings', onPress: openSettings }]}
+          style={styles.banner}
+        />
       )}
       <FieldError message={hasFailed && "That photo couldn't be used. Try another one."} />
     </View>
@@ -46,6 +46,7 @@ export function AvatarField({ person, onChange }) {
 
 const useStyles = createThemedStyles((colors) => ({
   field: { alignItems: 'center', gap: SPACING.sm, marginVertical: SPACING.xl },
+  banner: { alignSelf: 'stretch', marginTop: SPACING.sm },
   cameraBadge: {
     position: 'absolute',
     right: -8,

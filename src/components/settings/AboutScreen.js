@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { getAppConfig } from '../../config/appConfig';
 import { useContactEmail } from '../../hooks/useContactEmail';
 import { Illustration } from '../../ui/artwork/Illustration';
+import { IconParagraph } from '../../ui/IconParagraph';
 import { Row } from '../../ui/Row';
 import { RowGroup } from '../../ui/RowGroup';
 import { Screen } from '../../ui/Screen';
@@ -10,32 +11,29 @@ import { ScreenHeader } from '../../ui/ScreenHeader';
 import { SectionHeader } from '../../ui/SectionHeader';
 import { Text } from '../../ui/Text';
 import { SPACING } from '../../ui/theme';
+import { MAX_HEADLINE_FONT_SCALE } from '../../ui/typography';
 import { CommunityRulesSheet } from '../common/CommunityRulesSheet';
 
 const DATA_STATEMENTS = [
   {
     icon: 'cloudUpload',
-    label: 'What we keep',
-    description:
-      'Your Google sign-in and email address, profile, lists, tasks, focus time, Blocks, posters, matches, messages and who you blocked. There are no ads or trackers.',
+    title: 'What we keep',
+    text: 'Your Google sign-in and email address, profile, lists, tasks, focus time, Blocks, posters, matches, messages and who you blocked. There are no ads or trackers.',
   },
   {
     icon: 'users',
-    label: 'What buddies see',
-    description:
-      'Your name, photo and topics, your conversation and shared list, and the task you time with them. Never your email address or your own lists.',
+    title: 'What buddies see',
+    text: 'Your name, photo and topics, your conversation and shared list, and the task you time with them. Never your email address or your own lists.',
   },
   {
     icon: 'flag',
-    label: 'When someone reports',
-    description:
-      'The last 50 messages of that conversation are kept for review, even after an account is deleted.',
+    title: 'When someone reports',
+    text: 'The last 50 messages of that conversation are kept for review, even after an account is deleted.',
   },
   {
     icon: 'trash',
-    label: 'When you delete your account',
-    description:
-      'Your profile goes at once, and your lists, focus time, Blocks and posters within 30 days. Buddies keep their copy of a shared list, and your messages under “Deleted user”.',
+    title: 'When you delete your account',
+    text: 'Your profile goes at once, and your lists, focus time, Blocks and posters within 30 days. Buddies keep their copy of a shared list, and your messages under “Deleted user”.',
   },
 ];
 
@@ -46,7 +44,9 @@ export function AboutScreen({ navigation }) {
     <Screen isScrollable header={<ScreenHeader title="About" onBack={navigation.goBack} />}>
       <View style={styles.identity}>
         <Illustration name="buddies" width={160} />
-        <Text variant="heading">Focus Buddy Do</Text>
+        <Text variant="heading" maxFontSizeMultiplier={MAX_HEADLINE_FONT_SCALE}>
+          Focus Buddy Do
+        </Text>
         <Text selectable variant="callout" color="textMuted">
           Version {getAppConfig().version}
         </Text>
@@ -58,7 +58,7 @@ export function AboutScreen({ navigation }) {
       <SectionHeader title="Your data" />
       <RowGroup>
         {DATA_STATEMENTS.map((statement) => (
-          <Row key={statement.label} {...statement} />
+          <IconParagraph key={statement.title} {...statement} style={styles.statement} />
         ))}
       </RowGroup>
       {areRulesOpen && <CommunityRulesSheet onClose={() => setAreRulesOpen(false)} />}
@@ -68,4 +68,5 @@ export function AboutScreen({ navigation }) {
 
 const styles = StyleSheet.create({
   identity: { alignItems: 'center', gap: SPACING.xs, marginBottom: SPACING.xl },
+  statement: { padding: SPACING.lg },
 });

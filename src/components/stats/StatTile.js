@@ -3,6 +3,7 @@ import { BlockIcon } from '../../ui/artwork/BlockIcon';
 import { Card } from '../../ui/Card';
 import { Text } from '../../ui/Text';
 import { SPACING } from '../../ui/theme';
+import { MAX_HEADLINE_FONT_SCALE } from '../../ui/typography';
 import { formatNumber } from '../../utils/formatNumbers';
 
 export function StatTile({ label, value, isBlocks }) {
@@ -15,7 +16,15 @@ export function StatTile({ label, value, isBlocks }) {
     >
       <View style={styles.value}>
         {isBlocks && <BlockIcon />}
-        <Text variant="heading">{formatNumber(value)}</Text>
+        <Text
+          variant="heading"
+          maxFontSizeMultiplier={MAX_HEADLINE_FONT_SCALE}
+          adjustsFontSizeToFit
+          numberOfLines={1}
+          style={styles.number}
+        >
+          {formatNumber(value)}
+        </Text>
       </View>
       <Text variant="caption" color="textMuted">
         {label}
@@ -25,7 +34,8 @@ export function StatTile({ label, value, isBlocks }) {
 }
 
 const styles = StyleSheet.create({
-  tile: { flexGrow: 1, padding: SPACING.md },
+  tile: { flexGrow: 1, flexShrink: 1, padding: SPACING.md, paddingRight: SPACING.xs },
   halfWidthTile: { minWidth: '48%' },
   value: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  number: { flexShrink: 1 },
 });

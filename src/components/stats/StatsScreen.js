@@ -3,6 +3,7 @@ import { useProfile } from '../../hooks/useProfile';
 import { useStatistics } from '../../hooks/useStatistics';
 import { useStreak } from '../../hooks/useStreak';
 import { useIsLoaded } from '../../hooks/useSync';
+import { useIsLargeText } from '../../ui/breakpoints';
 import { Row } from '../../ui/Row';
 import { RowGroup } from '../../ui/RowGroup';
 import { Screen } from '../../ui/Screen';
@@ -20,11 +21,13 @@ function StatsContent({ navigation }) {
   const { lastStreakDate } = useStreak();
   const { streakDays, weekDays, completionPoints } = useStatistics();
   const weekDoneCount = weekDays.reduce((sum, { doneCount }) => sum + doneCount, 0);
+  const isLargeText = useIsLargeText();
+  const tileRowStyle = [styles.tiles, isLargeText && styles.wrappingTiles];
 
   return (
     <>
       <StreakCard days={streakDays} />
-      <View style={styles.tiles}>
+      <View style={tileRowStyle}>
         <StatTile label="Done today" value={completionPoints.at(-1).doneCount} />
         <StatTile label="This week" value={weekDoneCount} />
         <StatTile label="Focus minutes" value={Math.floor(focusSecTotal / 60)} />
@@ -34,7 +37,7 @@ function StatsContent({ navigation }) {
       ) : (
         <CompletionCard points={completionPoints} />
       )}
-      <View style={styles.tiles}>
+      <View style={tileRowStyle}>
         <StatTile isBlocks label="Total Blocks earned" value={blocksEarnedTotal} />
         <StatTile isBlocks label="Current balance" value={blocksBalance} />
       </View>
@@ -62,5 +65,6 @@ export function StatsScreen({ navigation }) {
 
 const styles = StyleSheet.create({
   content: { gap: 10 },
-  tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: 10 },
+  tiles: { flexDirection: 'row', gap: 10 },
+  wrappingTiles: { flexWrap: 'wrap' },
 });

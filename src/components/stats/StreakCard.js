@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 import { useCalendar } from '../../hooks/useCalendar';
 import { useStreak } from '../../hooks/useStreak';
-import { useIsNarrowScreen } from '../../ui/breakpoints';
+import { useIsLargeText, useIsNarrowScreen } from '../../ui/breakpoints';
 import { Card } from '../../ui/Card';
 import { Icon } from '../../ui/Icon';
 import { Text } from '../../ui/Text';
@@ -38,6 +38,7 @@ function StreakDay({ date, countsForStreak }) {
 export function StreakCard({ days }) {
   const styles = useStyles();
   const isNarrowScreen = useIsNarrowScreen();
+  const isLargeText = useIsLargeText();
   const { currentStreak, bestStreak } = useStreak();
   const streakText = formatCount(currentStreak, 'day');
 
@@ -59,7 +60,7 @@ export function StreakCard({ days }) {
         <View
           accessible
           aria-label={`Best streak: ${formatCount(bestStreak, 'day')}`}
-          style={styles.bestStreak}
+          style={isLargeText ? styles.bestStreakLine : styles.bestStreak}
         >
           <Text variant="heading" color="onHero" align="right">
             {formatNumber(bestStreak)}
@@ -80,9 +81,15 @@ export function StreakCard({ days }) {
 
 const useStyles = createThemedStyles((colors) => ({
   card: { gap: SPACING.md },
-  summary: { flexDirection: 'row', alignItems: 'center', gap: 10 },
+  summary: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 10 },
   currentStreak: { flex: 1 },
   bestStreak: { maxWidth: '35%', alignSelf: 'flex-end' },
+  bestStreakLine: {
+    width: '100%',
+    flexDirection: 'row-reverse',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+  },
   days: { flexDirection: 'row', justifyContent: 'space-between' },
   day: { width: '12.5%', alignItems: 'center', gap: SPACING.xs },
   mark: {

@@ -37,9 +37,16 @@ function RejectedEditCard({ edit }) {
             label="Save as new task"
             isBusy={recovery.isBusy}
             onPress={recovery.runAction}
+            style={styles.action}
           />
         )}
-        <Button isCompact variant="outline" label="Discard" onPress={() => discardEdit(edit)} />
+        <Button
+          isCompact
+          variant="outline"
+          label="Discard"
+          onPress={() => discardEdit(edit)}
+          style={styles.action}
+        />
       </View>
     </Card>
   );
@@ -65,4 +72,5 @@ export function RejectedEditsSheet({ onClose }) {
 const styles = StyleSheet.create({
   card: { gap: SPACING.xs },
   actions: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm, marginTop: SPACING.xs },
+  action: { flexGrow: 1 },
 });

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
+import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useSaveFailure, useSyncActions, useUnreadableEditCount } from '../../hooks/useSync';
 import { Banner } from '../../ui/Banner';
 import { SPACING } from '../../ui/theme';
@@ -11,9 +12,9 @@ const SAVE_FAILED_MESSAGE = "Couldn't save. Your edit is safe here.";
 const STORAGE_FAILED_MESSAGE = "Couldn't save on this phone. Free up space and keep the app open.";
 
 function RetryBanner({ saveFailure }) {
-  const { retrySave } = useSyncActions();
+  const retry = useAsyncAction(useSyncActions().retrySave);
   const [isReviewing, setIsReviewing] = useState(false);
-  const retryAction = { label: 'Retry', onPress: retrySave };
+  const retryAction = { label: 'Retry', isBusy: retry.isBusy, onPress: retry.runAction };
   const reviewAction = { label: 'Review', onPress: () => setIsReviewing(true) };
   return (
     <>

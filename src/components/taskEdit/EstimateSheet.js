@@ -1,4 +1,4 @@
-import { taskChangesSchema } from '@focus-buddy-do/functions/domain/tasks';
+import { MAX_ESTIMATE_MIN, taskChangesSchema } from '@focus-buddy-do/functions/domain/tasks';
 import { useForm } from '../../hooks/useForm';
 import { Button } from '../../ui/Button';
 import { ButtonRow } from '../../ui/ButtonRow';
@@ -35,6 +35,7 @@ export function EstimateSheet({ estimateMin, onSelect, onClose }) {
       </ChipGroup>
       <TextField
         label="Estimated minutes"
+        placeholder={`1 to ${MAX_ESTIMATE_MIN}`}
         inputMode="numeric"
         value={form.values.estimateMin ?? ''}
         error={form.errors.estimateMin}

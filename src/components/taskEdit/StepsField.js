@@ -110,6 +110,7 @@ const styles = StyleSheet.create({
     minHeight: 53,
     justifyContent: 'flex-start',
     gap: SPACING.gutter,
+    paddingVertical: SPACING.md,
     paddingHorizontal: SPACING.gutter,
   },
 });

@@ -3,6 +3,7 @@ import { Card } from '../../ui/Card';
 import { FieldError } from '../../ui/FieldError';
 import { TextInput } from '../../ui/TextInput';
 import { SPACING } from '../../ui/theme';
+import { MAX_HEADLINE_FONT_SCALE } from '../../ui/typography';
 
 /** `children` appear below the notes. */
 export function TaskTextCard({ form: { values, errors, setFieldValue }, children }) {
@@ -13,6 +14,7 @@ export function TaskTextCard({ form: { values, errors, setFieldValue }, children
         label="Title"
         placeholder="Title"
         variant="heading"
+        maxFontSizeMultiplier={MAX_HEADLINE_FONT_SCALE}
         value={values.title}
         onChangeText={(title) => setFieldValue('title', title)}
         submitBehavior="blurAndSubmit"

@@ -1,14 +1,14 @@
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { useCalendar } from '../../hooks/useCalendar';
 import { useQuickAdd } from '../../hooks/useQuickAdd';
 import { BottomBar } from '../../ui/BottomBar';
 import { Chip } from '../../ui/Chip';
-import { ChipGroup } from '../../ui/ChipGroup';
 import { FieldError } from '../../ui/FieldError';
 import { Icon } from '../../ui/Icon';
 import { IconButton } from '../../ui/IconButton';
 import { TextInput } from '../../ui/TextInput';
 import { createThemedStyles, RADIUS, SPACING } from '../../ui/theme';
+import { MAX_BAR_FONT_SCALE } from '../../ui/typography';
 import { formatClockTime, formatWeekdayDate, parseTimeOfDay } from '../../utils/formatDates';
 import { REPEAT_LABELS } from '../../utils/tasks/repeatLabels';
 
@@ -53,6 +53,7 @@ export function AddTaskComposer({ placeholder = 'Add a task', leadingChip, ...op
             onSubmitEditing={submitTask}
             blurOnSubmit={!hasText}
             enterKeyHint="done"
+            maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
             style={styles.input}
           />
         </View>
@@ -69,10 +70,16 @@ export function AddTaskComposer({ placeholder = 'Add a task', leadingChip, ...op
       </View>
       <FieldError message={error} />
       {hasText && (
-        <ChipGroup>
+        <ScrollView
+          horizontal
+          keyboardShouldPersistTaps="always"
+          showsHorizontalScrollIndicator={false}
+          style={styles.chipRow}
+          contentContainerStyle={styles.chips}
+        >
           {leadingChip}
           {parsed.parts.map(renderPartChip)}
-        </ChipGroup>
+        </ScrollView>
       )}
     </BottomBar>
   );
@@ -89,5 +96,8 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: RADIUS.pill,
     backgroundColor: colors.surfaceMuted,
   },
+  // The chips scroll to the screen's edges, beyond the padding of BottomBar.
+  chipRow: { marginHorizontal: -14 },
+  chips: { gap: SPACING.sm, paddingHorizontal: 14 },
   input: { flex: 1, minHeight: 46 },
 }));

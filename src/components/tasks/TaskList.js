@@ -3,7 +3,7 @@ import { useRowMoveAnimation } from '../../hooks/useRowMoveAnimation';
 import { useIsLoaded } from '../../hooks/useSync';
 import { EmptyState } from '../../ui/EmptyState';
 import { SectionList } from '../../ui/SectionList';
-import { SkeletonRows } from '../../ui/SkeletonRows';
+import { RowsPlaceholder } from '../sync/RowsPlaceholder';
 import { TaskRow } from './TaskRow';
 
 const renderTaskRow = (task) => <TaskRow task={task} />;
@@ -36,7 +36,13 @@ export function TaskList({
       renderItem={renderTask}
       revealedItemId={revealedTaskId}
       ListHeaderComponent={header}
-      ListEmptyComponent={isLoaded ? <EmptyState {...emptyState} /> : <SkeletonRows />}
+      ListEmptyComponent={
+        isLoaded ? (
+          <EmptyState {...emptyState} />
+        ) : (
+          <RowsPlaceholder errorTitle="Couldn't load your tasks" />
+        )
+      }
       {...props}
     />
   );

@@ -6,6 +6,7 @@ import { Button } from '../../ui/Button';
 import { Sheet } from '../../ui/Sheet';
 import { TextField } from '../../ui/TextField';
 import { SPACING } from '../../ui/theme';
+import { MAX_BAR_FONT_SCALE } from '../../ui/typography';
 import { describeImportError } from './transferText';
 
 const EXAMPLE_TEXT = '# Biology\nMock exam friday 90m !\n      Revise cells';
@@ -36,6 +37,7 @@ export function PasteLinesSheet({ text, onChangeText, onPreview, onClose }) {
         value={text}
         onChangeText={onChangeText}
         error={describeImportError(error)}
+        maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
         textAlignVertical="top"
         style={{ height, paddingVertical: SPACING.md }}
       />

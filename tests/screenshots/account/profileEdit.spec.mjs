@@ -25,6 +25,8 @@ test('profile edit', async ({ page }) => {
   await choosePhoto(page, 'assets/icon.png');
   await getButton(page, 'Remove photo').waitFor();
   await captureScreen(page, 'profile-photo');
+  await getButton(page, 'Save').click();
+  await captureScreen(page, 'settings-photo', getButton(page, 'Edit profile'));
 });
 
 test('extreme profile without photo access', async ({ page }) => {

@@ -1,6 +1,6 @@
 import { test } from '@playwright/test';
 import { SEEDED_ACCOUNTS } from '../../../dev/testAccounts.mjs';
-import { addTask, getTextbox, openList, signIn } from '../../browser/appPage.mjs';
+import { addTask, getButton, getTextbox, openList, signIn } from '../../browser/appPage.mjs';
 import { createTestUser } from '../../support/testUsers.mjs';
 import { captureScreen } from '../captureScreen.mjs';
 import { createExtremeUser, LONG_LIST_NAME } from '../extremeContent.mjs';
@@ -48,7 +48,7 @@ test('list before the first download', async ({ page, context }) => {
   await openSingleTaskList(page);
   await captureScreen(page, 'list-loading');
   await context.setOffline(true);
-  await captureScreen(page, 'list-error');
+  await captureScreen(page, 'list-error', getButton(page, 'Retry'));
 });
 
 test('list with extreme content', async ({ page }) => {

@@ -24,6 +24,11 @@ test('history with entries', async ({ page, context }) => {
   await openHistory(page, SEEDED_ACCOUNTS.maya);
   await page.getByText('Task done').first().waitFor();
   await captureScreen(page, 'history');
+
+  await failQueries(page, 'blockLedger');
+  await page.getByText('Task done').first().hover();
+  await page.mouse.wheel(0, 5000);
+  await captureScreen(page, 'history-page-error', getButton(page, 'Retry'));
   await getButton(page, 'Back').click();
   await context.setOffline(true);
   await getButton(page, 'Blocks history').click();

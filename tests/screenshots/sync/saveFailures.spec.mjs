@@ -1,6 +1,7 @@
 import { test } from '@playwright/test';
 import { addTask, getButton, getTextbox, pressRow } from '../../browser/appPage.mjs';
 import { captureScreen, captureToast } from '../captureScreen.mjs';
+import { suspendCall } from '../interceptRequests.mjs';
 import { openSingleTaskList } from '../sampleLists.mjs';
 
 const LONG_NOTES = 'Take the receipt, the label and the box that it came in. '.repeat(4);
@@ -11,6 +12,10 @@ test('unsaved edits', async ({ page }) => {
   await addTask(page, 'Buy stamps');
   await getButton(page, 'Retry').waitFor();
   await captureScreen(page, 'sync-retry');
+  const { abortCall } = await suspendCall(page, 'applyMutations');
+  await getButton(page, 'Retry').click();
+  await captureScreen(page, 'sync-retry-busy');
+  await abortCall();
 
   await pressRow(page, 'Edit Return the parcel');
   await getTextbox(page, 'Notes').fill(LONG_NOTES);

@@ -12,7 +12,9 @@ test('task form', async ({ page }) => {
   await captureScreen(page, 'task');
   await getButton(page, 'Add a step').click();
   await captureScreen(page, 'task-steps', getTextbox(page, 'Step 1'));
+  await getTextbox(page, 'Step 3').fill('Proofread');
   await getButton(page, 'Close').click();
+  await getButton(page, 'Keep editing').waitFor();
   await captureScreen(page, 'task-discard');
 });
 
