@@ -1,9 +1,11 @@
 import { StyleSheet, View } from 'react-native';
 import { Text } from './Text';
 import { SPACING } from './theme';
-import { MAX_CHROME_FONT_SCALE, MAX_HEADLINE_FONT_SCALE } from './typography';
-
-const MAX_LARGE_TITLE_LENGTH = 32;
+import {
+  MAX_CHROME_FONT_SCALE,
+  MAX_HEADLINE_FONT_SCALE,
+  MAX_LARGE_TITLE_LENGTH,
+} from './typography';
 
 export function PageTitle({ title, subtitle, subtitleLeading }) {
   const isLong = title.length > MAX_LARGE_TITLE_LENGTH;

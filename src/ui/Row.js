@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { useIsLargeText } from './breakpoints';
 import { Icon } from './Icon';
 import { Text } from './Text';
-import { SPACING } from './theme';
+import { ROW_LAYOUT, SPACING } from './theme';
 import { Touchable } from './Touchable';
 
 /** A row of a RowGroup. With `onPress` it is a button; `trailing` replaces its chevron. */
@@ -61,14 +61,7 @@ export function Row({
 }
 
 const styles = StyleSheet.create({
-  row: {
-    minHeight: 53,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.md,
-    paddingHorizontal: SPACING.lg,
-    paddingVertical: SPACING.xs,
-  },
+  row: { ...ROW_LAYOUT, minHeight: 53, paddingVertical: SPACING.xs },
   labels: { flex: 1, paddingVertical: SPACING.sm },
   trailingValue: { maxWidth: '45%' },
   valueBeforeIcon: { marginRight: -SPACING.xs },

@@ -45,8 +45,9 @@ export function SectionList({
   useRowReveal(listRef, renderedRows, revealedItemId);
 
   function renderRow({ item: row, index }) {
-    if (row.isSectionHeader)
+    if (row.isSectionHeader) {
       return <SectionHeader title={row.title} color={row.color} action={row.action} />;
+    }
     return (
       <ItemRow
         item={row}

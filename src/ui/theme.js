@@ -12,6 +12,14 @@ export const RADIUS = {
   sheet: 28,
   pill: 999,
 };
+/** The horizontal layout of a row in a card. Each row adds its own vertical padding. */
+export const ROW_LAYOUT = {
+  flexDirection: 'row',
+  alignItems: 'center',
+  gap: SPACING.md,
+  paddingHorizontal: SPACING.lg,
+};
+
 export const MIN_TOUCH_SIZE = 44;
 export const MOTION_DURATION_MS = 220;
 

@@ -47,3 +47,6 @@ export const MAX_HEADLINE_FONT_SCALE = 1.7;
 
 /** For text in a field of fixed height, or in a footer that does not scroll. */
 export const MAX_BAR_FONT_SCALE = 1.5;
+
+/** A longer title uses the `heading` variant instead of `title`. */
+export const MAX_LARGE_TITLE_LENGTH = 32;

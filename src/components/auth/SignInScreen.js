@@ -42,7 +42,7 @@ export function SignInScreen() {
 
   return (
     <Screen isScrollable footer={footer} contentStyle={styles.content}>
-      <Illustration name="buddies" width={isCompact ? 170 : 296} />
+      <Illustration name="partners" width={isCompact ? 170 : 296} />
       <Text role="heading" variant="title" align="center" style={styles.title}>
         Focus Buddy Do
       </Text>

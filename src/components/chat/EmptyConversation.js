@@ -21,7 +21,7 @@ export function EmptyConversation({ match, partner }) {
   }
   return (
     <ConversationNotice
-      illustration="buddies"
+      illustration="partners"
       title={`Say hi to ${partner.firstName}`}
       message="Sharing your plan makes it easier to start."
     >

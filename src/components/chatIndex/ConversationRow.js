@@ -10,7 +10,7 @@ import { Avatar } from '../../ui/Avatar';
 import { useIsLargeText } from '../../ui/breakpoints';
 import { CountBadge } from '../../ui/CountBadge';
 import { Text } from '../../ui/Text';
-import { SPACING } from '../../ui/theme';
+import { ROW_LAYOUT, SPACING } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
 import { MAX_CHROME_FONT_SCALE } from '../../ui/typography';
 import { formatActivityTime, getPreviewText } from '../../utils/chat/conversations';
@@ -76,13 +76,7 @@ export const ConversationRow = memo(function ConversationRow({ match }) {
 });
 
 const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.md,
-    paddingVertical: 14,
-    paddingHorizontal: SPACING.lg,
-  },
+  row: { ...ROW_LAYOUT, paddingVertical: 14 },
   body: { flex: 1, gap: 3 },
   line: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   fill: { flex: 1 },

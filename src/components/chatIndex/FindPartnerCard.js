@@ -32,7 +32,7 @@ export function FindPartnerCard() {
             Starting is easier when someone works beside you.
           </Text>
         </View>
-        {!isLargeText && <Illustration name="buddies" width={illustrationWidth} />}
+        {!isLargeText && <Illustration name="partners" width={illustrationWidth} />}
       </View>
       <ButtonRow>
         <Button

@@ -61,7 +61,7 @@ export function ShareInviteStep({ invite, onCreateAnother }) {
       footer={footer}
     >
       <EmptyState
-        illustration="buddies"
+        illustration="partners"
         title="Your invite is ready"
         message="We'll tell you when they join."
       >

@@ -50,7 +50,7 @@ function ListContent({ list }) {
         {isAllDone && (
           <EmptyState
             isCompact
-            illustration="buddies"
+            illustration="partners"
             title="All done"
             message="Every task on this list is finished."
           />

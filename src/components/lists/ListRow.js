@@ -10,7 +10,7 @@ import { Icon } from '../../ui/Icon';
 import { IconTile } from '../../ui/IconTile';
 import { ProgressBar } from '../../ui/ProgressBar';
 import { Text } from '../../ui/Text';
-import { createThemedStyles, RADIUS, SPACING } from '../../ui/theme';
+import { createThemedStyles, RADIUS, ROW_LAYOUT, SPACING } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
 import { formatNumber } from '../../utils/formatNumbers';
 
@@ -82,13 +82,7 @@ export const ListRow = memo(function ListRow({ list, onOpenMenu }) {
 });
 
 const useStyles = createThemedStyles((colors) => ({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.md,
-    paddingVertical: 14,
-    paddingHorizontal: SPACING.lg,
-  },
+  row: { ...ROW_LAYOUT, paddingVertical: 14 },
   body: { flex: 1, gap: SPACING.sm },
   titleLine: {
     flexDirection: 'row',

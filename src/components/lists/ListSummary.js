@@ -22,10 +22,11 @@ export function ListSummary({ list }) {
   if (!useIsLoaded('tasks')) return <PageTitle title={list.name} subtitle="Not synced yet" />;
 
   const openText = `${formatNumber(open.length)}\u00a0open`;
-  if (!partner)
+  if (!partner) {
     return (
       <PageTitle title={list.name} subtitle={`${openText} · ${formatNumber(done.length)} done`} />
     );
+  }
   return (
     <PageTitle
       title={list.name}

@@ -8,7 +8,7 @@ export function MatchLimitStep({ screenTitle }) {
   return (
     <NoticeStep
       screenTitle={screenTitle}
-      illustration="buddies"
+      illustration="partners"
       title={`You already have ${MAX_ACTIVE_MATCH_COUNT} buddies`}
       message="That's the most at one time. To make room, open a conversation and choose Unmatch in its menu."
     >

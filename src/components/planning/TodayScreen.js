@@ -17,7 +17,7 @@ const NOTHING_PLANNED_STATE = {
 };
 
 const ALL_DONE_STATE = {
-  illustration: 'buddies',
+  illustration: 'partners',
   title: 'All done for today',
   message: 'You finished everything you planned. Enjoy the rest of your day.',
 };

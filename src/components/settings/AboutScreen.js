@@ -43,7 +43,7 @@ export function AboutScreen({ navigation }) {
   return (
     <Screen isScrollable header={<ScreenHeader title="About" onBack={navigation.goBack} />}>
       <View style={styles.identity}>
-        <Illustration name="buddies" width={160} />
+        <Illustration name="partners" width={160} />
         <Text variant="heading" maxFontSizeMultiplier={MAX_HEADLINE_FONT_SCALE}>
           Focus Buddy Do
         </Text>

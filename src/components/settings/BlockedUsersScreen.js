@@ -43,7 +43,7 @@ function BlockedUserList({ onUnblock }) {
   if (blockedUsers.length === 0) {
     return (
       <EmptyState
-        illustration="buddies"
+        illustration="partners"
         title="Nobody is blocked"
         message="If someone bothers you, block them from the menu in your conversation."
       />

@@ -1,11 +1,10 @@
 import { View } from 'react-native';
-import { useCalendar } from '../../hooks/useCalendar';
 import { Text } from '../../ui/Text';
 import { createThemedStyles, SPACING } from '../../ui/theme';
 import { MAX_CHROME_FONT_SCALE } from '../../ui/typography';
-import { formatLongDate, formatWeekdayInitial } from '../../utils/formatDates';
 import { formatCount, formatMinutes } from '../../utils/formatNumbers';
 import { ChartCard } from './ChartCard';
+import { DayColumn } from './DayColumn';
 
 const MAX_BAR_HEIGHT = 72;
 const MIN_BAR_HEIGHT = 6;
@@ -14,27 +13,23 @@ const MIN_SCALE_MINUTES = 30;
 
 function FocusBar({ date, focusMinutes, scaleMinutes }) {
   const styles = useStyles();
-  const calendar = useCalendar();
-  const isToday = date === calendar.today;
   const height = Math.max(MIN_BAR_HEIGHT, (MAX_BAR_HEIGHT * focusMinutes) / scaleMinutes);
-  const label = `${formatLongDate(date, calendar)}: ${formatCount(focusMinutes, 'focus minute')}`;
 
   return (
-    <View accessible aria-label={label} style={styles.column}>
+    <DayColumn
+      date={date}
+      valueText={formatCount(focusMinutes, 'focus minute')}
+      color="textMuted"
+      todayColor="primary"
+      style={styles.column}
+    >
       {focusMinutes > 0 && (
         <Text variant="badge" color="textMuted" maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}>
           {focusMinutes}
         </Text>
       )}
       <View style={[styles.bar, focusMinutes > 0 && styles.filledBar, { height }]} />
-      <Text
-        variant="caption"
-        weight={isToday ? 'extrabold' : 'medium'}
-        color={isToday ? 'primary' : 'textMuted'}
-      >
-        {formatWeekdayInitial(date)}
-      </Text>
-    </View>
+    </DayColumn>
   );
 }
 

@@ -3,7 +3,7 @@ import { BlockIcon } from '../../ui/artwork/BlockIcon';
 import { useIsLargeText } from '../../ui/breakpoints';
 import { IconTile } from '../../ui/IconTile';
 import { Text } from '../../ui/Text';
-import { SPACING } from '../../ui/theme';
+import { ROW_LAYOUT, SPACING } from '../../ui/theme';
 
 const REASON_DETAILS = {
   task_done: { icon: 'check', label: 'Task done' },
@@ -48,13 +48,7 @@ export function LedgerRow({ entry: { delta, reason, refTitle, entryCount } }) {
 }
 
 const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.md,
-    paddingVertical: SPACING.md,
-    paddingHorizontal: SPACING.lg,
-  },
+  row: { ...ROW_LAYOUT, paddingVertical: SPACING.md },
   text: { flex: 1 },
   amount: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
 });

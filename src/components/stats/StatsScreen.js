@@ -1,3 +1,4 @@
+import { secondsToMinutes } from 'date-fns/secondsToMinutes';
 import { StyleSheet, View } from 'react-native';
 import { useProfile } from '../../hooks/useProfile';
 import { useStatistics } from '../../hooks/useStatistics';
@@ -30,7 +31,7 @@ function StatsContent({ navigation }) {
       <View style={tileRowStyle}>
         <StatTile label="Done today" value={completionPoints.at(-1).doneCount} />
         <StatTile label="This week" value={weekDoneCount} />
-        <StatTile label="Focus minutes" value={Math.floor(focusSecTotal / 60)} />
+        <StatTile label="Focus minutes" value={secondsToMinutes(focusSecTotal)} />
       </View>
       {lastStreakDate === null ? (
         <FirstTaskCard onPress={() => navigation.navigate('Todo')} />

@@ -6,32 +6,29 @@ import { Card } from '../../ui/Card';
 import { Icon } from '../../ui/Icon';
 import { Text } from '../../ui/Text';
 import { createThemedStyles, SPACING } from '../../ui/theme';
-import { formatLongDate, formatWeekdayInitial } from '../../utils/formatDates';
 import { formatCount, formatNumber } from '../../utils/formatNumbers';
+import { DayColumn } from './DayColumn';
 
 // In a narrow window, a longer streak wraps at the title size.
 const MAX_LARGE_TEXT_STREAK = 99;
 
 function StreakDay({ date, countsForStreak }) {
   const styles = useStyles();
-  const calendar = useCalendar();
-  const isToday = date === calendar.today;
-  const label = `${formatLongDate(date, calendar)}: ${countsForStreak ? 'counted' : 'not counted'}`;
+  const isToday = date === useCalendar().today;
   return (
-    <View accessible aria-label={label} style={styles.day}>
+    <DayColumn
+      date={date}
+      valueText={countsForStreak ? 'counted' : 'not counted'}
+      color="onHeroMuted"
+      todayColor="onHero"
+      style={styles.day}
+    >
       <View
         style={[styles.mark, isToday && styles.todayMark, countsForStreak && styles.countedMark]}
       >
         {countsForStreak && <Icon name="check" size={17} color="onReward" strokeWidth={2.5} />}
       </View>
-      <Text
-        variant="caption"
-        weight={isToday ? 'extrabold' : 'medium'}
-        color={isToday ? 'onHero' : 'onHeroMuted'}
-      >
-        {formatWeekdayInitial(date)}
-      </Text>
-    </View>
+    </DayColumn>
   );
 }
 

@@ -141,8 +141,9 @@ export function TaskEditScreen({ navigation, route }) {
   const [initialValues, setInitialValues] = useState(null);
   if (task && !initialValues) setInitialValues(getTaskFormValues(task));
 
-  if (initialValues)
+  if (initialValues) {
     return <TaskForm initialValues={initialValues} task={task} onClose={navigation.goBack} />;
+  }
   return (
     <Screen isScrollable header={<ScreenHeader {...HEADER_PROPS} onBack={navigation.goBack} />}>
       <EmptyState

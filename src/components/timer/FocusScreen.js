@@ -9,6 +9,7 @@ import { ButtonRow } from '../../ui/ButtonRow';
 import { Screen } from '../../ui/Screen';
 import { ScreenHeader } from '../../ui/ScreenHeader';
 import { Text } from '../../ui/Text';
+import { MAX_LARGE_TITLE_LENGTH } from '../../ui/typography';
 import { SPACING } from '../../ui/theme';
 import { getTargetSec } from '../../utils/timer/timerTarget';
 import { SyncBanners } from '../sync/SyncBanners';
@@ -17,8 +18,6 @@ import { KeepScreenAwake } from './KeepScreenAwake';
 import { PartnerTimerPill } from './PartnerTimerPill';
 import { TimerCaption } from './TimerCaption';
 import { TimerSheets } from './TimerSheets';
-
-const MAX_LARGE_TITLE_LENGTH = 32;
 
 function FocusTitle({ controls: { session, task, title } }) {
   const list = useList(task?.listId);

@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 import { Icon } from '../../ui/Icon';
 import { Text } from '../../ui/Text';
-import { createThemedStyles, MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../ui/theme';
+import { createThemedStyles, MIN_TOUCH_SIZE, RADIUS, ROW_LAYOUT } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
 import { TaskDetails } from '../tasks/TaskDetails';
 
@@ -24,13 +24,7 @@ export function PickerRow({ label, title, details, onPress }) {
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.md,
-    paddingHorizontal: SPACING.lg,
-    paddingVertical: 11,
-  },
+  row: { ...ROW_LAYOUT, paddingVertical: 11 },
   text: { flex: 1, gap: 2 },
   playIcon: {
     width: MIN_TOUCH_SIZE,

@@ -8,7 +8,7 @@ const SPARKLE_PATH = 'M0-10Q1-1 10 0 1 1 0 10-1 1-10 0-1-1 0-10z';
 const ROUND_LINE = { fill: 'none', strokeLinecap: 'round', strokeLinejoin: 'round' };
 
 const SCENES = {
-  buddies: (
+  partners: (
     <G>
       <Mascot color="teal" face="smiling" transform="translate(34 78) rotate(-7) scale(1.12)" />
       <Mascot color="amber" face="laughing" transform="translate(158 82) rotate(8) scale(0.94)" />
