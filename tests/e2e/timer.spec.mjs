@@ -1,22 +1,15 @@
 import { expect, test } from '@playwright/test';
-import { getButton, openTab, signIn } from '../browser/appPage.mjs';
-import { createTestUser, matchUsers } from '../support/testUsers.mjs';
-
-async function openConversation(page, user, partnerName) {
-  await signIn(page, user.googleAccount);
-  await openTab(page, 'Chat');
-  await page.getByRole('button', { name: partnerName }).click();
-}
+import { getButton } from '../browser/appPage.mjs';
+import { signInToConversation } from '../browser/conversationPage.mjs';
+import { createTestConversation } from '../support/testConversation.mjs';
 
 test('the partner sees a live timer until the app is closed', async ({ browser, page }) => {
-  const maya = await createTestUser();
-  const jonas = await createTestUser({ displayName: 'Jonas Richter' });
-  await matchUsers(maya, jonas);
+  const { user: maya, partner: jonas } = await createTestConversation();
   await maya.createTask({ listId: (await maya.createList('Biology')).id, title: 'Read ch. 3' });
   const mayaContext = await browser.newContext();
   const mayaPage = await mayaContext.newPage();
-  await openConversation(page, jonas, 'Maya Okafor');
-  await openConversation(mayaPage, maya, 'Jonas Richter');
+  await signInToConversation(page, jonas, maya);
+  await signInToConversation(mayaPage, maya, jonas);
   const mayaTimer = page.getByRole('timer').filter({ hasText: 'Maya' });
 
   await getButton(mayaPage, 'Start').click();
