@@ -42,6 +42,7 @@ export function WallSlot({
   return (
     <GestureDetector gesture={dragGesture}>
       <View collapsable={false} style={[styles.slot, bounds]}>
+        {!build && <View style={styles.outline} />}
         <Animated.View style={[styles.highlight, build && styles.outerHighlight, highlightStyle]} />
         <Touchable
           label={`Spot ${slotIndex + 1}: ${build?.title ?? 'empty'}`}
@@ -49,7 +50,7 @@ export function WallSlot({
           disabled={!build && !isTarget}
           onPress={onPress}
           onLongPress={isMovable ? onLongPress : undefined}
-          style={[styles.target, !build && !isTarget && styles.emptyTarget]}
+          style={styles.target}
         >
           {build && (
             <HungPoster key={build.id} build={build} width={rect.width} isDimmed={isMoving} />
@@ -62,7 +63,8 @@ export function WallSlot({
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  slot: { position: 'absolute' },
+  // On a small screen, the minimum touch size is wider than the slot.
+  slot: { position: 'absolute', alignItems: 'center' },
   highlight: {
     position: 'absolute',
     inset: 0,
@@ -72,8 +74,11 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.primarySoft,
   },
   outerHighlight: { inset: -3 },
-  target: { flex: 1, alignItems: 'center', justifyContent: 'center' },
-  emptyTarget: {
+  target: { flex: 1, width: '100%', alignItems: 'center', justifyContent: 'center' },
+  outline: {
+    position: 'absolute',
+    inset: 0,
+    opacity: 0.6,
     borderRadius: 6,
     borderWidth: 1.5,
     borderStyle: 'dashed',

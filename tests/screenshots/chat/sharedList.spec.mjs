@@ -1,5 +1,7 @@
 import { test } from '@playwright/test';
 import { addTask, getButton } from '../../browser/appPage.mjs';
+import { signInToConversation } from '../../browser/conversationPage.mjs';
+import { createTestConversation } from '../../support/testConversation.mjs';
 import { setBalance } from '../../support/testWall.mjs';
 import { captureScreen } from '../captureScreen.mjs';
 import {
@@ -8,7 +10,7 @@ import {
   RIGHT_TO_LEFT_NAME,
   RIGHT_TO_LEFT_TASK_TITLE,
 } from '../extremeContent.mjs';
-import { openNewConversation, openSampleConversation } from './sampleConversation.mjs';
+import { openSampleConversation } from './sampleConversation.mjs';
 
 test('shared list', async ({ page, context }) => {
   await openSampleConversation(page);
@@ -22,11 +24,12 @@ test('shared list', async ({ page, context }) => {
 });
 
 test('shared list with extreme content', async ({ page }) => {
-  const { user, partner, matchId, listId } = await openNewConversation(page, RIGHT_TO_LEFT_NAME);
+  const { user, partner, matchId, listId } = await createTestConversation(RIGHT_TO_LEFT_NAME);
+  await setBalance(user, 99_999);
+  await signInToConversation(page, user, partner);
   await getButton(page, 'Shared list').click();
   await captureScreen(page, 'shared-list-empty');
 
-  await setBalance(user, 99_999);
   await partner.applyMutation('updateProfile', partner.userId, { displayName: LONGEST_NAME });
   await partner.createTask({ listId, title: LONG_TASK_TITLE, important: true });
   const task = await user.createTask({ listId, title: RIGHT_TO_LEFT_TASK_TITLE });

@@ -24,12 +24,14 @@ test('unmatch', async ({ page, context }) => {
 
 test('block with extreme content', async ({ page }) => {
   await openNewConversation(page, LONGEST_NAME);
-  await selectMenuAction(page, 'Block');
-  await captureScreen(page, 'safety-block-extreme');
-  await getButton(page, 'Block').click();
   await selectMenuAction(page, 'Community rules');
   await captureScreen(page, 'safety-rules');
   await getButton(page, 'Got it').click();
+  await selectMenuAction(page, 'Block');
+  await captureScreen(page, 'safety-block-extreme');
+  await getButton(page, 'Block').click();
+  await page.getByText('is blocked').waitFor();
+  await page.getByText('is blocked').waitFor({ state: 'hidden' });
   await getButton(page, 'Conversation options').click();
   await captureScreen(page, 'safety-menu-blocked');
 });

@@ -1,7 +1,7 @@
 import { test } from '@playwright/test';
 import { getButton, openList, signIn } from '../../browser/appPage.mjs';
 import { createTestUser } from '../../support/testUsers.mjs';
-import { captureScreen } from '../captureScreen.mjs';
+import { captureScreen, captureToast } from '../captureScreen.mjs';
 
 test('solo focus', async ({ page, context }) => {
   const user = await createTestUser();
@@ -20,11 +20,11 @@ test('solo focus', async ({ page, context }) => {
   await openList(page, 'Biology exam');
   await getButton(page, 'Pause timer').click();
   await page.getByRole('button', { name: 'Edit Read ch. 3' }).click();
-  await captureScreen(page, 'timer-task-edit');
   await context.setOffline(true);
   await getButton(page, 'Delete task').click();
   await getButton(page, 'Delete').click();
-  await captureScreen(page, 'timer-bar-toast');
+  await captureToast(page, 'timer-bar-toast', 'Task deleted');
   await page.getByRole('button', { name: 'Open Focus' }).click();
+  await getButton(page, 'Undo').waitFor({ state: 'hidden' });
   await captureScreen(page, 'timer-focus-deleted');
 });

@@ -3,7 +3,7 @@ import { getButton, openTab } from '../../browser/appPage.mjs';
 import { openWall } from '../../browser/wallPage.mjs';
 import { readDocument, writeDocument } from '../../support/adminDatabase.mjs';
 import { storeBuild } from '../../support/testWall.mjs';
-import { captureScreen } from '../captureScreen.mjs';
+import { captureScreen, captureToast } from '../captureScreen.mjs';
 import { createExtremeUser } from '../extremeContent.mjs';
 import { suspendCall } from '../interceptRequests.mjs';
 import { createUserWithBalance, createUserWithWall, LONGEST_POSTER_TITLE } from './sampleWall.mjs';
@@ -19,7 +19,7 @@ test('first selection', async ({ page }) => {
   await selectButton.click();
   await captureScreen(page, 'wall-market-busy');
   await abortCall();
-  await captureScreen(page, 'wall-market-error');
+  await captureToast(page, 'wall-market-error', "Couldn't connect");
   await selectButton.click();
   await page.getByText('Tap a grey tile').waitFor();
   await openTab(page, 'Market');

@@ -3,7 +3,8 @@ import { getButton } from '../../browser/appPage.mjs';
 import { dragOver, openWall } from '../../browser/wallPage.mjs';
 import { queryDocuments, readDocument, writeDocument } from '../../support/adminDatabase.mjs';
 import { storeBuild, storeHungBuilds } from '../../support/testWall.mjs';
-import { captureScreen, saveScreenshot } from '../captureScreen.mjs';
+import { startPastSession } from '../../support/timerFixtures.mjs';
+import { captureScreen, captureToast, saveScreenshot } from '../captureScreen.mjs';
 import { createExtremeUser } from '../extremeContent.mjs';
 import { createUserWithWall, LONGEST_POSTER_TITLE } from './sampleWall.mjs';
 
@@ -32,6 +33,16 @@ test('wall in use', async ({ page, context }) => {
   await captureScreen(page, 'wall-poster-offline');
 });
 
+test('wall above a running timer', async ({ page }) => {
+  const user = await createUserWithWall();
+  const list = await user.createList('Biology exam');
+  const task = await user.createTask({ listId: list.id, title: 'Read ch. 3' });
+  await startPastSession(user, { taskId: task.id, elapsedSec: 600 });
+  await openWall(page, user.googleAccount, 'My Wall');
+  await page.getByText('Ready to hang').waitFor();
+  await captureScreen(page, 'wall-board-timer');
+});
+
 test('full wall with extreme content', async ({ page }) => {
   const user = await createExtremeUser();
   const posterIds = (await queryDocuments('posters', ['active', '==', true])).map(({ id }) => id);
@@ -45,5 +56,5 @@ test('full wall with extreme content', async ({ page }) => {
   await getButton(page, `Spot 5: ${LONGEST_POSTER_TITLE}`).click();
   await captureScreen(page, 'wall-poster-extreme');
   await getButton(page, 'Take down').click();
-  await captureScreen(page, 'wall-board-undo');
+  await captureToast(page, 'wall-board-undo', 'Took down');
 });
