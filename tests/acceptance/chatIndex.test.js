@@ -1,7 +1,8 @@
 import { screen } from '@testing-library/react-native';
-import { findButton } from '../support/screenQueries';
+import { interceptSnapshots } from '../support/callInterception';
+import { findButton, findHeading } from '../support/screenQueries';
 import { createTestConversation } from '../support/testConversation.mjs';
-import { startAppOnTab } from '../support/testDevice';
+import { createTestDevice, startAppOnTab } from '../support/testDevice';
 import { setServiceReachable } from '../support/testNetwork';
 import { createTestUser } from '../support/testUsers.mjs';
 import { openTab, pressButton } from '../support/userActions';
@@ -18,6 +19,17 @@ it('shows the empty state to a user without matches', async () => {
   await startAppOnTab(await createTestUser(), 'Chat');
 
   expect(await screen.findByText('Match with a buddy to start')).toBeOnTheScreen();
+});
+
+it('shows an error when the matches cannot be loaded', async () => {
+  const device = createTestDevice((await createTestUser()).googleAccount);
+  device.startApp();
+  interceptSnapshots(device, 'matches', (_, { onError }) => onError(new Error('unavailable')));
+
+  await pressButton('Continue with Google');
+  await openTab('Chat');
+
+  expect(await findHeading("Couldn't load your chats")).toBeOnTheScreen();
 });
 
 it('counts unread messages on the tab', async () => {

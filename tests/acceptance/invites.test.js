@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { openURL } from 'expo-linking';
 import { Share } from 'react-native';
 import { queryDocuments, writeDocument } from '../support/adminDatabase.mjs';
@@ -55,11 +55,15 @@ async function createInviteInApp() {
   return invite.id;
 }
 
-async function submitCode(text) {
+async function enterCode(text) {
   await startSignedInApp(user);
   await openTab('Chat');
   await pressButton('Enter a code');
   await enterText('Invite code', text);
+}
+
+async function submitCode(text) {
+  await enterCode(text);
   await pressButton('Accept invite');
 }
 
@@ -73,6 +77,21 @@ describe('sending an invite', () => {
     expect(shareSpy).toHaveBeenCalledWith({
       message: expect.stringContaining(`focusbuddydo://invite/${inviteCode}`),
     });
+  });
+
+  it('replaces the code once it has expired', async () => {
+    const { backend } = (await startSignedInApp(user)).services;
+    const { callFunction } = backend;
+    jest.spyOn(backend, 'callFunction').mockImplementation(async (name, payload) => ({
+      ...(await callFunction(name, payload)),
+      expiresAt: Date.now() + 1000,
+    }));
+    await openTab('Chat');
+    await pressButton('Invite a friend');
+
+    await pressButton('Create invite');
+
+    expect(await findHeading('Your invite has expired')).toBeOnTheScreen();
   });
 
   it('offers the conversation once the friend has joined', async () => {
@@ -96,6 +115,14 @@ describe('sending an invite', () => {
 describe('entering a code', () => {
   it('opens the conversation for a pasted message', async () => {
     await submitCode(`Be my FocusBuddy! focusbuddydo://invite/${await createInviteCode(friend)}`);
+
+    expect(await findHeading('Jonas Richter')).toBeOnTheScreen();
+  });
+
+  it('submits on the return key', async () => {
+    await enterCode(await createInviteCode(friend));
+
+    fireEvent(await screen.findByDisplayValue(/\w+/), 'submitEditing');
 
     expect(await findHeading('Jonas Richter')).toBeOnTheScreen();
   });
