@@ -16,10 +16,10 @@ import { formatNumber } from '../../utils/formatNumbers';
 
 const ACCESSIBILITY_ACTIONS = [{ name: 'options', label: 'List options' }];
 
-function PartnerBadge({ partner }) {
+function PartnerBadge({ partner, style }) {
   const styles = useStyles();
   return (
-    <View style={styles.badge}>
+    <View style={[styles.badge, style]}>
       <Icon name="users" size={13} color="primary" />
       <Text variant="badge" color="primary" numberOfLines={1} style={styles.shrink}>
         {partner.firstName}
@@ -63,7 +63,9 @@ export const ListRow = memo(function ListRow({ list, onOpenMenu }) {
             <Text weight="bold" align="left" numberOfLines={partner ? 1 : 2} style={styles.shrink}>
               {list.name}
             </Text>
-            {partner && <PartnerBadge partner={partner} />}
+            {partner && (
+              <PartnerBadge partner={partner} style={isLargeText && styles.fullWidthBadge} />
+            )}
             {list.isPending && <Icon name="cloudUpload" size={15} color="textMuted" />}
           </View>
           {hasCounts && (
@@ -98,7 +100,8 @@ const useStyles = createThemedStyles((colors) => ({
     alignItems: 'center',
     gap: 6,
   },
-  fullWidthName: { flexBasis: '100%' },
+  fullWidthName: { flexBasis: '100%', flexWrap: 'wrap' },
+  fullWidthBadge: { maxWidth: '100%' },
   shrink: { flexShrink: 1 },
   badge: {
     maxWidth: '55%',

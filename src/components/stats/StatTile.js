@@ -6,13 +6,19 @@ import { SPACING } from '../../ui/theme';
 import { MAX_HEADLINE_FONT_SCALE } from '../../ui/typography';
 import { formatNumber } from '../../utils/formatNumbers';
 
+const MIN_WIDE_VALUE = 100_000;
+
 export function StatTile({ label, value, isBlocks }) {
   return (
     <Card
       accessible
       aria-label={`${label}: ${formatNumber(value)}`}
       isPadded={false}
-      style={[styles.tile, isBlocks && styles.halfWidthTile]}
+      style={[
+        styles.tile,
+        value >= MIN_WIDE_VALUE && styles.wideTile,
+        isBlocks && styles.halfWidthTile,
+      ]}
     >
       <View style={styles.value}>
         {isBlocks && <BlockIcon />}
@@ -35,6 +41,7 @@ export function StatTile({ label, value, isBlocks }) {
 
 const styles = StyleSheet.create({
   tile: { flexGrow: 1, flexShrink: 1, padding: SPACING.md, paddingRight: SPACING.xs },
+  wideTile: { minWidth: '40%' },
   halfWidthTile: { minWidth: '48%' },
   value: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   number: { flexShrink: 1 },

@@ -94,6 +94,6 @@ const styles = StyleSheet.create({
     paddingVertical: 10,
     paddingRight: SPACING.xs,
   },
-  doneTitle: { textDecorationLine: 'line-through' },
+  doneTitle: { marginRight: SPACING.sm, textDecorationLine: 'line-through' },
   reward: { marginRight: SPACING.md },
 });
