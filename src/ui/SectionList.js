@@ -36,6 +36,7 @@ export function SectionList({
   renderItem,
   revealedItemId,
   hasGutter = true,
+  onEndReached,
   ...props
 }) {
   const listRef = useRef(null);
@@ -63,6 +64,7 @@ export function SectionList({
       ref={listRef}
       data={renderedRows}
       renderItem={renderRow}
+      onEndReached={renderedRows === rows ? onEndReached : undefined}
       drawDistance={DRAW_DISTANCE}
       overrideProps={INITIAL_DRAW_PROPS}
       keyExtractor={getRowKey}

@@ -30,6 +30,23 @@ describe('SectionList', () => {
     expect(screen.queryByText('Item 40')).toBeNull();
   });
 
+  it('does not report the end of a long list while its first rows mount', async () => {
+    const onEndReached = jest.fn();
+    render(<NumberedList itemCount={100} onEndReached={onEndReached} />);
+
+    await screen.findByText('Item 13');
+
+    expect(onEndReached).not.toHaveBeenCalled();
+  });
+
+  it('reports the end of a list that fits the viewport', async () => {
+    const onEndReached = jest.fn();
+
+    render(<NumberedList itemCount={6} onEndReached={onEndReached} />);
+
+    await waitFor(() => expect(onEndReached).toHaveBeenCalled());
+  });
+
   it('centers a revealed item that arrives with many other rows', async () => {
     render(<NumberedList itemCount={2} />);
 
