@@ -1,6 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
 import { memo, useImperativeHandle, useMemo, useRef } from 'react';
-import { StyleSheet } from 'react-native';
+import { Keyboard, StyleSheet } from 'react-native';
 import { flattenSections } from '../utils/flattenSections';
 import { CardSegment } from './CardSegment';
 import { SectionHeader } from './SectionHeader';
@@ -71,7 +71,7 @@ export function SectionList({
       getItemType={getRowType}
       maintainVisibleContentPosition={NO_SCROLL_ANCHOR}
       keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="on-drag"
+      onScrollBeginDrag={Keyboard.dismiss}
       contentContainerStyle={[
         styles.content,
         hasGutter && styles.gutter,
