@@ -8,7 +8,9 @@ import { waitForStorageWith, waitForStorageWithout } from '../support/deviceQuer
 import { startAppInList } from '../support/listScenario';
 import { findHeading } from '../support/screenQueries';
 import { createTestConversation } from '../support/testConversation.mjs';
+import { startAppOnTab } from '../support/testDevice';
 import { setServiceReachable } from '../support/testNetwork';
+import { createTestUser } from '../support/testUsers.mjs';
 import { enterText, openList, openTab, openTask, pressButton } from '../support/userActions';
 
 // Firebase Auth reports a revoked token as a sign-out that the app did not request.
@@ -29,6 +31,20 @@ it('restores the unsaved changes of an open task form', async () => {
   await openTask('Essay');
 
   expect(await screen.findByDisplayValue('Cite three sources')).toBeOnTheScreen();
+});
+
+it('restores the unsaved changes of an open profile form', async () => {
+  const device = await startAppOnTab(await createTestUser(), 'Profile');
+  await pressButton('Edit profile');
+  await enterText('Display name', 'Maya O.');
+  await waitForStorageWith(device, 'Maya O.');
+  await expireSession(device);
+
+  await pressButton('Continue with Google');
+  await openTab('Profile');
+  await pressButton('Edit profile');
+
+  expect(await screen.findByDisplayValue('Maya O.')).toBeOnTheScreen();
 });
 
 describe('with unsent text in a conversation', () => {

@@ -1,6 +1,7 @@
 import { newProfileSchema } from '@focus-buddy-do/functions/domain/profiles';
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import { useForm } from '../../hooks/useForm';
+import { readFormDraft, useFormDraft } from '../../hooks/useFormDraft';
 import { useProfile, useProfileActions } from '../../hooks/useProfile';
 import { Button } from '../../ui/Button';
 import { Footnote } from '../../ui/Footnote';
@@ -10,13 +11,24 @@ import { getChangedFields } from '../../utils/forms';
 import { FormExitGuard } from '../common/FormExitGuard';
 import { ProfileFields } from './ProfileFields';
 
+const DRAFT_KEY = 'profile';
+
 export function ProfileEditScreen({ navigation }) {
   const { displayName, avatarUrl, timezone, topics } = useProfile();
   const { updateProfile } = useProfileActions();
   const [initialValues] = useState({ displayName, avatarUrl, timezone, topics });
+  const [draftValues] = useState(() => ({ ...initialValues, ...readFormDraft(DRAFT_KEY) }));
   const [isFinished, setIsFinished] = useState(false);
-  const form = useForm({ initialValues, schema: newProfileSchema, onSubmit: saveProfile });
-  const changes = getChangedFields(initialValues, form.values);
+  const form = useForm({
+    initialValues: draftValues,
+    schema: newProfileSchema,
+    onSubmit: saveProfile,
+  });
+  const changes = useMemo(
+    () => getChangedFields(initialValues, form.values),
+    [initialValues, form.values],
+  );
+  useFormDraft(DRAFT_KEY, changes);
   const hasChanges = Object.keys(changes).length > 0;
 
   async function saveProfile() {
