@@ -34,3 +34,13 @@ it('disables Unblock while offline', async () => {
 
   expect(await findButton('Unblock Jonas Richter', { disabled: true })).toBeOnTheScreen();
 });
+
+it('disables the open confirmation when the connection is lost', async () => {
+  const device = await startAppOnTab(user, 'Profile');
+  await pressButton('Blocked users, 1');
+  await pressButton('Unblock Jonas Richter');
+
+  device.setOnline(false);
+
+  expect(await findButton('Yes, unblock', { disabled: true })).toBeOnTheScreen();
+});

@@ -39,6 +39,8 @@ const DATA_STATEMENTS = [
 
 export function AboutScreen({ navigation }) {
   const { contactEmail, composeEmail } = useContactEmail();
+  // The zero-width space is the line break opportunity for large text.
+  const wrappableEmail = contactEmail.replace('@', '\u200B@');
   const [areRulesOpen, setAreRulesOpen] = useState(false);
   return (
     <Screen isScrollable header={<ScreenHeader title="About" onBack={navigation.goBack} />}>
@@ -53,7 +55,7 @@ export function AboutScreen({ navigation }) {
       </View>
       <RowGroup>
         <Row icon="heartHandshake" label="Community rules" onPress={() => setAreRulesOpen(true)} />
-        <Row icon="mail" label="Contact us" description={contactEmail} onPress={composeEmail} />
+        <Row icon="mail" label="Contact us" description={wrappableEmail} onPress={composeEmail} />
       </RowGroup>
       <SectionHeader title="Your data" />
       <RowGroup>

@@ -17,6 +17,7 @@ import { BlockedUserRow } from './BlockedUserRow';
 
 function UnblockDialog({ blockedUser, onClose }) {
   const { unblockUser } = useBlockedUsers();
+  const isOffline = useIsOffline();
   const { runAction, isBusy, error } = useAsyncAction(async () => {
     await unblockUser(blockedUser);
     onClose();
@@ -28,11 +29,15 @@ function UnblockDialog({ blockedUser, onClose }) {
       title={`Unblock ${blockedUser.displayName}?`}
       message="You could be matched with each other again. Your old conversation stays closed."
       confirmLabel="Yes, unblock"
-      isBusy={isBusy}
+      // A Firestore write does not fail offline: it stays pending until the connection returns.
+      isBusy={isBusy && !isOffline}
+      isConfirmDisabled={isOffline}
       error={error && getErrorMessage(error)}
       onConfirm={runAction}
       onCancel={onClose}
-    />
+    >
+      <OfflineStrip />
+    </ConfirmDialog>
   );
 }
 
