@@ -29,6 +29,12 @@ test('profile edit', async ({ page }) => {
   await captureScreen(page, 'settings-photo', getButton(page, 'Edit profile'));
 });
 
+test('open photo picker', async ({ page }) => {
+  await openProfileEdit(page, await createTestUser());
+  await Promise.all([page.waitForEvent('filechooser'), getButton(page, 'Add a photo').click()]);
+  await captureScreen(page, 'profile-photo-busy');
+});
+
 test('extreme profile without photo access', async ({ page }) => {
   const user = await createExtremeUser({ timezone: 'America/Argentina/Buenos_Aires' });
   await openProfileEdit(page, user);

@@ -1,6 +1,9 @@
+import { randomUUID } from 'node:crypto';
+import { MAX_SHARED_LIST_TASK_COUNT } from '@focus-buddy-do/functions/domain/lists';
 import { test } from '@playwright/test';
 import { addTask, getButton } from '../../browser/appPage.mjs';
 import { signInToConversation } from '../../browser/conversationPage.mjs';
+import { readDocument, writeDocuments } from '../../support/adminDatabase.mjs';
 import { createTestConversation } from '../../support/testConversation.mjs';
 import { setBalance } from '../../support/testWall.mjs';
 import { captureScreen } from '../captureScreen.mjs';
@@ -39,4 +42,21 @@ test('shared list with extreme content', async ({ page }) => {
   await partner.callFunction('endMatch', { matchId });
   await page.getByText('Shared with').waitFor({ state: 'hidden' });
   await captureScreen(page, 'shared-list-copy');
+});
+
+test('full shared list', async ({ page }) => {
+  const { user, partner, listId } = await createTestConversation();
+  const { id: taskId } = await partner.createTask({ listId, title: 'Exercise 1' });
+  const task = await readDocument(`tasks/${taskId}`);
+  const copies = Array.from({ length: MAX_SHARED_LIST_TASK_COUNT - 1 }, (_, index) => ({
+    ...task,
+    id: randomUUID(),
+    title: `Exercise ${index + 2}`,
+  }));
+  await writeDocuments(copies.map((copy) => [`tasks/${copy.id}`, copy]));
+  await signInToConversation(page, user, partner);
+  await getButton(page, 'Shared list').click();
+  await page.getByRole('checkbox').first().waitFor();
+  await addTask(page, 'One more exercise');
+  await captureScreen(page, 'shared-list-full');
 });

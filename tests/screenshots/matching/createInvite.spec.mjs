@@ -3,7 +3,7 @@ import { getButton } from '../../browser/appPage.mjs';
 import { openChatTab } from '../../browser/matchingPage.mjs';
 import { queryDocuments } from '../../support/adminDatabase.mjs';
 import { createTestUser } from '../../support/testUsers.mjs';
-import { captureScreen } from '../captureScreen.mjs';
+import { captureScreen, captureToast } from '../captureScreen.mjs';
 import { RIGHT_TO_LEFT_NAME } from '../extremeContent.mjs';
 import { suspendCall } from '../interceptRequests.mjs';
 import { captureStep } from './captureStep.mjs';
@@ -16,6 +16,12 @@ test.beforeEach(async ({ page }) => {
   await getButton(page, 'Invite a friend').click();
 });
 
+async function acceptInvite() {
+  const invitee = await createTestUser({ displayName: RIGHT_TO_LEFT_NAME });
+  const [invite] = await queryDocuments('invites', ['inviterId', '==', user.userId]);
+  await invitee.callFunction('acceptInvite', { inviteCode: invite.id });
+}
+
 test('accepted invite', async ({ page }) => {
   await captureStep(page, 'Focus with a friend', 'invite-create');
   await getButton(page, 'Create invite').click();
@@ -27,10 +33,16 @@ test('accepted invite', async ({ page }) => {
   await page.getByText("Couldn't share the invite").waitFor();
   await captureScreen(page, 'invite-share-error');
 
-  const friend = await createTestUser({ displayName: RIGHT_TO_LEFT_NAME });
-  const [invite] = await queryDocuments('invites', ['inviterId', '==', user.userId]);
-  await friend.callFunction('acceptInvite', { inviteCode: invite.id });
+  await acceptInvite();
   await captureStep(page, 'Your friend joined', 'invite-joined');
+});
+
+test('invite accepted on another screen', async ({ page }) => {
+  await getButton(page, 'Create invite').click();
+  await getButton(page, 'Share invite').waitFor();
+  await getButton(page, 'Back').click();
+  await acceptInvite();
+  await captureToast(page, 'invite-accepted-toast', 'accepted your invite');
 });
 
 test('invite on a failing connection', async ({ page, context }) => {

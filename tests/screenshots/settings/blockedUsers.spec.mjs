@@ -27,6 +27,19 @@ test('blocked users', async ({ page, context }) => {
   await captureScreen(page, 'blocked-offline');
 });
 
+test('unblock on a failing connection', async ({ page, context }) => {
+  const user = await createTestUser();
+  const matchId = await matchUsers(user, await createTestUser({ displayName: 'Jonas Richter' }));
+  await user.callFunction('blockUser', { matchId });
+  await openBlockedUsers(page, user);
+  await page.route(/\/Write\/channel/, (route) => route.abort());
+  await getButton(page, 'Unblock Jonas Richter').click();
+  await getButton(page, 'Yes, unblock').click();
+  await captureScreen(page, 'blocked-unblock-busy');
+  await context.setOffline(true);
+  await captureScreen(page, 'blocked-unblock-offline');
+});
+
 test('no blocked users', async ({ page }) => {
   await openBlockedUsers(page, await createTestUser());
   await page.getByText('Nobody is blocked').waitFor();

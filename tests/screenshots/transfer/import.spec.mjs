@@ -32,3 +32,10 @@ test('import', async ({ page }) => {
   await resumeCall();
   await captureScreen(page, 'transfer-complete', page.getByText('Import complete'));
 });
+
+test('open file picker', async ({ page }) => {
+  await signIn(page, (await createTestUser()).googleAccount);
+  await getButton(page, 'Import tasks').click();
+  await Promise.all([page.waitForEvent('filechooser'), getButton(page, 'Choose a file').click()]);
+  await captureScreen(page, 'transfer-busy');
+});
