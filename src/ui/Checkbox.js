@@ -1,7 +1,17 @@
+import { memo } from 'react';
 import { View } from 'react-native';
 import { Icon } from './Icon';
 import { createThemedStyles, RADIUS } from './theme';
 import { Touchable } from './Touchable';
+
+const Box = memo(function Box({ isChecked }) {
+  const styles = useStyles();
+  return (
+    <View style={[styles.box, isChecked && styles.checkedBox]}>
+      {isChecked && <Icon name="check" size={16} color="onPrimary" strokeWidth={2.5} />}
+    </View>
+  );
+});
 
 export function Checkbox({ label, isChecked, onChange, style }) {
   const styles = useStyles();
@@ -13,9 +23,7 @@ export function Checkbox({ label, isChecked, onChange, style }) {
       onPress={() => onChange(!isChecked)}
       style={[styles.target, style]}
     >
-      <View style={[styles.box, isChecked && styles.checkedBox]}>
-        {isChecked && <Icon name="check" size={16} color="onPrimary" strokeWidth={2.5} />}
-      </View>
+      <Box isChecked={isChecked} />
     </Touchable>
   );
 }

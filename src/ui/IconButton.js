@@ -7,7 +7,10 @@ import { Touchable } from './Touchable';
 export function IconButton({ icon, iconSize, color, background, isFilled, style, ...props }) {
   const { colors } = useTheme();
   return (
-    <Touchable style={[styles.button, { backgroundColor: colors[background] }, style]} {...props}>
+    <Touchable
+      style={[styles.button, background && { backgroundColor: colors[background] }, style]}
+      {...props}
+    >
       <Icon name={icon} size={iconSize} color={color} isFilled={isFilled} />
     </Touchable>
   );

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { memo, useDeferredValue } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useCalendar } from '../../hooks/useCalendar';
 import { useDailyGoal } from '../../hooks/useDailyGoal';
@@ -21,12 +22,11 @@ function getGoalText(doneCount, dailyGoal) {
   };
 }
 
-export function DailyGoalCard() {
+const GoalCard = memo(function GoalCard({ doneCount, dailyGoal }) {
   const navigation = useNavigation();
   const isNarrow = useIsNarrowScreen();
   const isLargeText = useIsLargeText();
   const calendar = useCalendar();
-  const { doneCount, dailyGoal } = useDailyGoal();
   const { headline, caption } = getGoalText(doneCount, dailyGoal);
   const ringText = `${doneCount}/${dailyGoal}`;
   const summary = (
@@ -79,6 +79,12 @@ export function DailyGoalCard() {
       {isLargeText && summary}
     </Card>
   );
+});
+
+export function DailyGoalCard() {
+  const { doneCount, dailyGoal } = useDailyGoal();
+  // Tasks are completed on screens that cover this card, so it updates after their frame.
+  return <GoalCard doneCount={useDeferredValue(doneCount)} dailyGoal={dailyGoal} />;
 }
 
 const styles = StyleSheet.create({

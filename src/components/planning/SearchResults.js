@@ -25,7 +25,7 @@ const NO_MATCHES_STATE = {
 const VISIBLE_ROWS_ONLY_PROPS = { drawDistance: 0, maxItemsInRecyclePool: 0 };
 
 // FlashList lays out every item, so a section is cut to this length until a scroll.
-const MAX_UNSCROLLED_ITEM_COUNT = 50;
+const MAX_UNSCROLLED_ITEM_COUNT = 30;
 
 function SearchResultRow({ taskId, query }) {
   const task = useTaskOrCopy(taskId);

@@ -8,25 +8,30 @@ import { useBottomPadding } from '../../ui/useBottomPadding';
 import { TimerBar } from '../timer/TimerBar';
 import { SearchResults } from './SearchResults';
 
-export function SearchScreen({ navigation }) {
+function SearchContent({ onBack }) {
   const [text, setText] = useState('');
-  const { paddingBottom } = useBottomPadding();
-
-  const header = (
-    <View style={styles.header}>
-      <IconButton icon="chevronLeft" label="Back" onPress={() => navigation.goBack()} />
-      <SearchField
-        autoFocus
-        label="Search tasks"
-        value={text}
-        onChangeText={setText}
-        style={styles.field}
-      />
-    </View>
-  );
   return (
-    <Screen header={header} contentStyle={{ paddingBottom }}>
+    <>
+      <View style={styles.header}>
+        <IconButton icon="chevronLeft" label="Back" onPress={onBack} />
+        <SearchField
+          autoFocus
+          label="Search tasks"
+          value={text}
+          onChangeText={setText}
+          style={styles.field}
+        />
+      </View>
       <SearchResults query={text.trim()} />
+    </>
+  );
+}
+
+export function SearchScreen({ navigation }) {
+  const { paddingBottom } = useBottomPadding();
+  return (
+    <Screen contentStyle={{ paddingBottom }}>
+      <SearchContent onBack={() => navigation.goBack()} />
       <TimerBar />
     </Screen>
   );

@@ -11,6 +11,9 @@ const INDEXING_SLICE_SIZE = 500;
 // Task documents are immutable, so an entry is valid for as long as its key exists.
 const searchTextByTask = new WeakMap();
 
+// Saves a lookup for each task on each keystroke.
+const searchTextsByTaskArray = new WeakMap();
+
 function normalizeDetails({ notes, steps }) {
   let details = notes;
   for (const stepId in steps) {
@@ -26,6 +29,13 @@ function getSearchText(task) {
     searchTextByTask.set(task, searchText);
   }
   return searchText;
+}
+
+function getSearchTexts(tasks) {
+  if (!searchTextsByTaskArray.has(tasks)) {
+    searchTextsByTaskArray.set(tasks, tasks.map(getSearchText));
+  }
+  return searchTextsByTaskArray.get(tasks);
 }
 
 /**
@@ -47,8 +57,7 @@ export function startSearchIndexing(tasks) {
 }
 
 /** Returns 'title' if the title alone has every word, 'details' if the task does, otherwise null. */
-function getMatchKind(task, words) {
-  const searchText = getSearchText(task);
+function getMatchKind(searchText, words) {
   let matchKind = 'title';
   for (const word of words) {
     if (searchText.title.includes(word)) continue;
@@ -64,7 +73,7 @@ function splitQuery(query) {
 
 /**
  * Returns, as `{open, done}`, the tasks whose title, notes and steps together contain every word of
- * `query`. Matches on the title alone come first, and ties keep their order.
+ * `query`. Matches on the title alone come first, and ties keep their order. `tasks` is immutable.
  */
 export function searchTasks(tasks, query) {
   const words = splitQuery(query);
@@ -72,11 +81,13 @@ export function searchTasks(tasks, query) {
 
   const openMatches = { title: [], details: [] };
   const doneMatches = { title: [], details: [] };
-  for (const task of tasks) {
-    const matchKind = getMatchKind(task, words);
+  getSearchTexts(tasks).forEach((searchText, index) => {
+    const matchKind = getMatchKind(searchText, words);
+    if (!matchKind) return;
+    const task = tasks[index];
     const matches = isListedAsDone(task) ? doneMatches : openMatches;
-    if (matchKind) matches[matchKind].push(task);
-  }
+    matches[matchKind].push(task);
+  });
   return {
     open: openMatches.title.concat(openMatches.details),
     done: doneMatches.title.concat(doneMatches.details),
