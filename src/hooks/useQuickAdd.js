@@ -17,7 +17,8 @@ import { useListTasks } from './useTasks';
  */
 export function useQuickAdd({ list, draftKey, defaultFields, onAdded }) {
   const { today } = useCalendar();
-  const { open, done } = useListTasks(list?.id);
+  // Only a shared list has a size limit.
+  const { open, done } = useListTasks(list?.isShared ? list.id : undefined);
   const [text, setText] = useDraft(draftKey);
   const [ignoredKinds, setIgnoredKinds] = useState([]);
   const parsed = useMemo(
@@ -28,7 +29,7 @@ export function useQuickAdd({ list, draftKey, defaultFields, onAdded }) {
 
   function getError() {
     if (!hasText) return undefined;
-    const isListFull = list?.isShared && open.length + done.length >= MAX_SHARED_LIST_TASK_COUNT;
+    const isListFull = open.length + done.length >= MAX_SHARED_LIST_TASK_COUNT;
     if (isListFull) return SHARED_LIST_FULL_MESSAGE;
     return getFormErrors(taskChangesSchema, { title: parsed.title }).title;
   }

@@ -1,6 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
-import { memo, useImperativeHandle, useMemo, useRef } from 'react';
+import { memo, useCallback, useImperativeHandle, useMemo, useRef } from 'react';
 import { Keyboard, StyleSheet } from 'react-native';
+import { useShallow } from 'zustand/shallow';
 import { flattenSections } from '../utils/flattenSections';
 import { CardSegment } from './CardSegment';
 import { SectionHeader } from './SectionHeader';
@@ -18,8 +19,9 @@ const DRAW_DISTANCE = 250;
 const INITIAL_DRAW_PROPS = { initialDrawBatchSize: 12 };
 
 const getRowKey = (row) => row.id;
-const isItemRow = (row) => row !== undefined && !row.isSectionHeader;
-const getRowType = (row) => (isItemRow(row) ? 'item' : 'header');
+const getRowType = (row) => (row.isSectionHeader ? 'header' : 'item');
+const listFirstItemIds = (sections) => sections.map(({ items }) => items[0]?.id);
+const listLastItemIds = (sections) => sections.map(({ items }) => items.at(-1)?.id);
 
 const ItemRow = memo(function ItemRow({ item, renderItem, ...segmentProps }) {
   return <CardSegment {...segmentProps}>{renderItem(item)}</CardSegment>;
@@ -45,19 +47,25 @@ export function SectionList({
   const renderedRows = useIncrementalRows(rows);
   useRowReveal(listRef, renderedRows, revealedItemId);
 
-  function renderRow({ item: row, index }) {
-    if (row.isSectionHeader) {
-      return <SectionHeader title={row.title} color={row.color} action={row.action} />;
-    }
-    return (
-      <ItemRow
-        item={row}
-        renderItem={renderItem}
-        isFirst={!isItemRow(rows[index - 1])}
-        isLast={!isItemRow(rows[index + 1])}
-      />
-    );
-  }
+  // A new renderRow re-renders every cell, so these keep their identity while they are equal.
+  const firstItemIds = useShallow(listFirstItemIds)(sections);
+  const lastItemIds = useShallow(listLastItemIds)(sections);
+  const renderRow = useCallback(
+    ({ item: row }) => {
+      if (row.isSectionHeader) {
+        return <SectionHeader title={row.title} color={row.color} action={row.action} />;
+      }
+      return (
+        <ItemRow
+          item={row}
+          renderItem={renderItem}
+          isFirst={firstItemIds.includes(row.id)}
+          isLast={lastItemIds.includes(row.id)}
+        />
+      );
+    },
+    [renderItem, firstItemIds, lastItemIds],
+  );
 
   return (
     <FlashList
