@@ -6,6 +6,7 @@ import { getSearchSnippet } from '../../utils/tasks/searchTasks';
 import { SyncBanners } from '../sync/SyncBanners';
 import { TaskList } from '../tasks/TaskList';
 import { TaskRow } from '../tasks/TaskRow';
+import { useResultRows } from './useResultRows';
 
 // Both states are compact, so that they fit above the keyboard.
 const NO_QUERY_STATE = {
@@ -32,15 +33,15 @@ function SearchResultRow({ taskId, query }) {
   return task && <TaskRow showsList task={task} snippet={getSearchSnippet(task, query)} />;
 }
 
+const renderResult = ({ id, query }) => <SearchResultRow taskId={id} query={query} />;
+
 export const SearchResults = memo(function SearchResults({ query }) {
   const { open, done } = useTaskSearch(query);
   const [scrolledQuery, setScrolledQuery] = useState(null);
   const hasScrolled = scrolledQuery === query;
-
-  function createSection(label, tasks) {
-    const items = hasScrolled ? tasks : tasks.slice(0, MAX_UNSCROLLED_ITEM_COUNT);
-    return { id: label, title: `${label} · ${formatNumber(tasks.length)}`, items };
-  }
+  const maxRowCount = hasScrolled ? Infinity : MAX_UNSCROLLED_ITEM_COUNT;
+  const openRows = useResultRows(open, { query, maxRowCount });
+  const doneRows = useResultRows(done, { query, maxRowCount });
 
   function recordScroll({ nativeEvent }) {
     if (nativeEvent.contentOffset.y > 0) setScrolledQuery(query);
@@ -48,10 +49,13 @@ export const SearchResults = memo(function SearchResults({ query }) {
 
   return (
     <TaskList
-      sections={[createSection('Open', open), createSection('Done', done)]}
+      sections={[
+        { id: 'open', title: `Open · ${formatNumber(open.length)}`, items: openRows },
+        { id: 'done', title: `Done · ${formatNumber(done.length)}`, items: doneRows },
+      ]}
       header={SyncBanners}
       emptyState={query === '' ? NO_QUERY_STATE : NO_MATCHES_STATE}
-      renderTask={(task) => <SearchResultRow taskId={task.id} query={query} />}
+      renderTask={renderResult}
       scrollResetKey={query}
       onScroll={recordScroll}
       {...(!hasScrolled && VISIBLE_ROWS_ONLY_PROPS)}
